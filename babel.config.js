@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  plugins: ['react-native-paper/babel'],
+  env: { test: { plugins: ['dynamic-import-node'] } },
+};

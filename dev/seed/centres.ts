@@ -1,0 +1,1 @@
+export async function seedCentres(): Promise<void> {}

@@ -1,0 +1,26 @@
+import { browserLocalPersistence } from 'firebase/auth';
+import { ScrollView, View } from 'react-native';
+
+import { createCore } from '@/createCore';
+import { connectFirebase } from '@/services/backend';
+
+import { onEmulators } from '../emulators';
+import { FramePageView } from './FramePageView';
+import { mapParts } from './map/mapParts';
+import { showIncomingSms } from './smsBanner';
+import { clearCookies, openUrl, share } from './system';
+
+showIncomingSms();
+
+export const core = createCore({
+  connect: () => onEmulators(connectFirebase(browserLocalPersistence)),
+  parts: {
+    ...mapParts,
+    PageView: FramePageView,
+    KeyboardScroll: ScrollView,
+    KeyboardRoom: View,
+    openUrl,
+    share,
+    clearCookies,
+  },
+});

@@ -1,0 +1,3 @@
+import type { MapParts } from '@/types/mapParts';
+
+export const mapParts: MapParts = {};

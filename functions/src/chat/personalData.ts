@@ -1,0 +1,3 @@
+import type { PersonalDataKeeper } from '../common/personalData';
+
+export const chatKeeper: PersonalDataKeeper = {};

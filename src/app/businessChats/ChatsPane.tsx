@@ -1,0 +1,3 @@
+export function ChatsPane(): null {
+  return null;
+}

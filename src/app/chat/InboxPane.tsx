@@ -1,0 +1,3 @@
+export function InboxPane(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ConsoleCard(): null {
+  return null;
+}

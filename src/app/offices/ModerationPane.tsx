@@ -1,0 +1,3 @@
+export function ModerationPane(): null {
+  return null;
+}

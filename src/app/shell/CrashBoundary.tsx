@@ -1,0 +1,52 @@
+import { NavigationContext } from '@react-navigation/native';
+import { Component, type ContextType, createContext, type ReactElement, type ReactNode, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { StatePanel } from '@/components/StatePanel';
+import { colors } from '@/styles/theme';
+
+export const CrashReporter = createContext<(error: unknown) => void>(() => {});
+
+function Crashed({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = use(NavigationContext);
+  return (
+    <View style={styles.page}>
+      <StatePanel icon="construct-outline" title={t('common.crash.title')} text={t('common.crash.text')}>
+        <Button label={t('common.retry')} onPress={onRetry} />
+        {navigation?.canGoBack() && (
+          <Button look="plain" label={t('common.back')} onPress={navigation.goBack} />
+        )}
+      </StatePanel>
+    </View>
+  );
+}
+
+/** Stands around the app and around each screen, so one screen's fault leaves the others working. */
+export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
+  static override contextType = CrashReporter;
+
+  override state = { crashed: false };
+
+  static getDerivedStateFromError(): { crashed: boolean } {
+    return { crashed: true };
+  }
+
+  override componentDidCatch(error: Error): void {
+    (this.context as ContextType<typeof CrashReporter>)(error);
+  }
+
+  override render(): ReactNode {
+    return this.state.crashed ? (
+      <Crashed onRetry={() => this.setState({ crashed: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.card },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Modal, StyleSheet } from 'react-native';
+
+import { SheetPanel, type SheetPanelProps } from '@/components/SheetPanel';
+import { Toasts } from '@/components/Toasts';
+import { useParts } from '@/contexts/PartsContext';
+import { QuestionProvider } from '@/contexts/QuestionContext';
+
+import { ScreenScroll } from './FormFailure';
+
+/** A sheet over the current screen, open for as long as it is rendered. */
+export function Sheet(panel: SheetPanelProps): ReactElement {
+  const { KeyboardRoom } = useParts();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={panel.title}
+      onRequestClose={panel.onClose}
+    >
+      <QuestionProvider>
+        <KeyboardRoom style={styles.room}>
+          <ScreenScroll value={null}>
+            <SheetPanel {...panel} />
+          </ScreenScroll>
+        </KeyboardRoom>
+      </QuestionProvider>
+      <Toasts />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+export function LinksPane(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewsPane(): null {
+  return null;
+}

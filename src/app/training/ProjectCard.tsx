@@ -1,0 +1,3 @@
+export function ProjectCard(): null {
+  return null;
+}

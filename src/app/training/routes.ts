@@ -1,0 +1,5 @@
+import type { RouteOptions } from '../shell/routeOptions';
+
+export type TrainingRoutes = {};
+
+export const trainingRoutes: RouteOptions<TrainingRoutes> = {};

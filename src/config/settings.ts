@@ -1,0 +1,8 @@
+import Constants from 'expo-constants';
+
+import type { Settings } from '@/domain/settings';
+
+/** The build's settings, which `describeApp` put into the Expo config. */
+export const settings: Settings = Constants.expoConfig?.extra?.settings;
+
+export const appVersion: string = Constants.expoConfig?.version ?? '';

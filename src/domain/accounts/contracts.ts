@@ -1,0 +1,3 @@
+export interface AccountCallables {}
+
+export type AccountRefusal = never;

@@ -1,0 +1,3 @@
+export interface BusinessChatCallables {}
+
+export type BusinessChatRefusal = never;

@@ -1,0 +1,3 @@
+export interface ChatCallables {}
+
+export type ChatRefusal = never;

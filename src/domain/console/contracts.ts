@@ -1,0 +1,3 @@
+export interface ConsoleCallables {}
+
+export type ConsoleRefusal = never;

@@ -1,0 +1,3 @@
+export interface OfficeCallables {}
+
+export type OfficeRefusal = never;

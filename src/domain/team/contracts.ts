@@ -1,0 +1,3 @@
+export interface TeamCallables {}
+
+export type TeamRefusal = never;

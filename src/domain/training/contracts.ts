@@ -1,0 +1,3 @@
+export interface TrainingCallables {}
+
+export type TrainingRefusal = never;

@@ -1,0 +1,25 @@
+import { useLocales } from 'expo-localization';
+import { useEffect, useLayoutEffect, useState } from 'react';
+
+import { localeFor } from '@/domain/locale';
+import { i18n } from '@/i18n/texts';
+import { followNetwork } from '@/services/network';
+import { openStores } from '@/stores';
+import { deviceStore } from '@/stores/device';
+
+/** Whether the device's own data is open. Nothing here waits for the network. */
+export function useLaunch(): boolean {
+  const [opened, setOpened] = useState(false);
+  useLayoutEffect(() => {
+    void openStores().then(() => setOpened(true));
+  }, []);
+  useEffect(() => followNetwork(), []);
+
+  const deviceLocale = localeFor(useLocales().map(({ languageCode }) => languageCode));
+  const locale = deviceStore(({ language }) => language) ?? deviceLocale;
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(locale);
+  }, [locale]);
+
+  return opened;
+}

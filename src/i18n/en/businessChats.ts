@@ -1,0 +1,5 @@
+import type { BusinessChatRefusal } from '@/domain/businessChats/contracts';
+
+export const businessChats = {};
+
+export const businessChatRefusals: Record<BusinessChatRefusal, string> = {};

@@ -1,0 +1,5 @@
+import type { ConsoleRefusal } from '@/domain/console/contracts';
+
+export const supportConsole = {};
+
+export const consoleRefusals: Record<ConsoleRefusal, string> = {};

@@ -1,0 +1,25 @@
+import type { FieldFault } from '@/domain/fieldFaults';
+
+export const fieldFaults: Record<FieldFault, string> = {
+  required: 'Fill in this field',
+  invalid: 'This value cannot be used',
+  tooLong: 'This is too long. Shorten it',
+  needsLetters: 'Write this in letters',
+  phoneShort: 'The number is missing a digit or more',
+  phoneLong: 'The number has too many digits',
+  phoneSeveral: 'Enter one number only',
+  phoneExtension: 'Enter a direct number, with no extension',
+  phoneInvalid: 'There is no such number. Check the digits and the country code',
+  phoneNotMobile: 'Enter a mobile number: the code comes by SMS',
+  emailInvalid: 'Enter an address like name@example.com',
+  emailSeveral: 'Enter one address only',
+  emailComma: 'The address has a comma. Did you mean a dot?',
+  emailSpace: 'Remove the space from the address',
+  emailDots: 'The address has an extra dot',
+  emailNoZone: 'The part after @ needs a dot, as in name@example.com',
+  emailMixedAlphabets: 'The address mixes Russian and Latin letters. Type it again',
+  partnerIdInvalid: 'An ID has only letters, digits and hyphens',
+  urlInvalid: 'Enter a link like https://example.com/page',
+  urlNotHttps: 'The link must start with https://',
+  consentMissing: 'Tick the consent box to continue',
+};

@@ -1,0 +1,5 @@
+import type { TeamRefusal } from '@/domain/team/contracts';
+
+export const team = {};
+
+export const teamRefusals: Record<TeamRefusal, string> = {};

@@ -1,0 +1,5 @@
+import type { TrainingRefusal } from '@/domain/training/contracts';
+
+export const training = {};
+
+export const trainingRefusals: Record<TrainingRefusal, string> = {};

@@ -1,0 +1,20 @@
+import CookieManager from '@preeternal/react-native-cookie-manager';
+import { openURL } from 'expo-linking';
+import { Share } from 'react-native';
+
+import type { Parts } from '@/types/parts';
+
+import { KeyboardRoom, KeyboardScroll } from './keyboard';
+import { mapParts } from './map/mapParts';
+import { WebPageView } from './WebPageView';
+
+export const phoneParts: Parts = {
+  ...mapParts,
+  PageView: WebPageView,
+  KeyboardScroll,
+  KeyboardRoom,
+  openUrl: (url) => openURL(url),
+  // Android drops a separate `url`, so a link goes in the message.
+  share: (message) => Share.share({ message }),
+  clearCookies: () => CookieManager.clearAllStores(),
+};

@@ -1,0 +1,3 @@
+import { keep } from './keep';
+
+export const newsStore = keep('news', 1, {});

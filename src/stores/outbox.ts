@@ -1,0 +1,3 @@
+import { keep } from './keep';
+
+export const outboxStore = keep('outbox', 1, {});
