@@ -12,7 +12,7 @@ const zones = [
   { target: leaves, from: [app, hooks, contexts, services, stores], message: 'Props in, no data access.' },
   { target: domain, from: './src', except: ['./domain'], message: 'The domain is pure.' },
   { target: [...layers, ...leaves], from: './src/phone', message: 'Only an entry hands phone parts in.' },
-  { target: './functions/src', from: './src', except: ['./domain', './i18n'] },
+  { target: './functions/src', from: './src', except: ['./domain', './i18n', './styles/theme/colors.ts'] },
   {
     target: ['./src', './functions/src', './scripts', './index.ts', './app.config.ts'],
     from: ['./dev', './test', './bench'],

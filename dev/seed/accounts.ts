@@ -1,32 +1,11 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { formatPhone } from '@/domain/phone';
-import type { Role } from '@/domain/user';
 
 import { auth, db } from '../../functions/src/common/firebase';
-import listed from '../accounts.json';
+import { type Part, PARTS, type SampleAccount, sampleAccounts } from '../sampleAccounts';
 
-export interface SampleAccount {
-  uid: string;
-  role: Role;
-  fullName: string;
-  phone: string;
-  partnerId: string | null;
-}
-
-/** The part that each account plays, in the order of accounts.json. */
-const PARTS = {
-  agent: 'support agent',
-  leader: 'team leader',
-  partner: 'partner',
-  abroad: 'partner abroad',
-  newcomer: 'partner with no ID',
-};
-type Part = keyof typeof PARTS;
-
-export const sampleAccounts = Object.fromEntries(
-  Object.keys(PARTS).map((part, index) => [part, { ...listed[index], uid: `sample-${part}` }]),
-) as Record<Part, SampleAccount>;
+export { type SampleAccount, sampleAccounts };
 
 export async function storeAccount({ uid, ...profile }: SampleAccount): Promise<void> {
   await auth().createUser({ uid, phoneNumber: profile.phone });

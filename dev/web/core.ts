@@ -11,6 +11,8 @@ import { showIncomingSms } from './smsBanner';
 import { clearCookies, openUrl, share } from './system';
 
 showIncomingSms();
+// expo-linking takes each window message for a new arrival of the page's address, so a used link is cleared.
+addEventListener('pointerdown', () => history.replaceState(null, '', '/'));
 
 export const core = createCore({
   connect: () => onEmulators(connectFirebase(browserLocalPersistence)),

@@ -16,6 +16,8 @@ interface LiveListProps<Item> {
   empty: ReactElement;
   /** Scrolls with the list, and stays while it loads. */
   header?: ReactNode;
+  /** Stands under the last row. */
+  footer?: ReactNode;
 }
 
 function Gap(): ReactElement {
@@ -24,7 +26,7 @@ function Gap(): ReactElement {
 
 /** A list of cards from a listener, with its loading, empty, offline and error states and its paging. */
 export function LiveList<Item extends { id: string }>(props: LiveListProps<Item>): ReactElement {
-  const { live, renderItem, empty, header } = props;
+  const { live, renderItem, empty, header, footer } = props;
   const { t } = useTranslation();
   const paged = 'loadMore' in live ? live : null;
   const stopped = live.data && live.status === 'error';
@@ -54,7 +56,9 @@ export function LiveList<Item extends { id: string }>(props: LiveListProps<Item>
       ListFooterComponent={
         paged?.hasMore && live.status !== 'offline' && !stopped ? (
           <ActivityIndicator aria-label={t('common.loading')} color={colors.brandText} style={styles.more} />
-        ) : null
+        ) : (
+          <View style={footer ? styles.footer : null}>{footer}</View>
+        )
       }
       onEndReached={paged?.loadMore}
       // A new first item should come into view, not be added above it.
@@ -68,6 +72,7 @@ export function LiveList<Item extends { id: string }>(props: LiveListProps<Item>
 const styles = StyleSheet.create({
   content: { padding: space.lg },
   header: { gap: space.md, marginBottom: space.md },
+  footer: { marginTop: space.md },
   alone: { minHeight: 440 },
   gap: { height: space.md },
   more: { padding: space.lg },

@@ -18,6 +18,8 @@ export type FieldFault =
   | 'emailNoZone'
   | 'emailMixedAlphabets'
   | 'partnerIdInvalid'
+  | 'pinMissing'
+  | 'pointInvalid'
   | 'urlInvalid'
   | 'urlNotHttps'
   | 'consentMissing';

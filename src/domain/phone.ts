@@ -15,6 +15,8 @@ const HOME_COUNTRY = 'RU';
 /** E.164's 15 digits behind the longest exit code, 810. */
 const MOST_DIGITS = 18;
 const SHORTEST_BARE_INTERNATIONAL = 11;
+/** Ukraine, the Caucasus and Central Asia: likelier here than a Russian number two digits too long. */
+const NEIGHBOURS_NUMBER = /^(380|99[24568])\d{9}$/;
 
 function validNumber(text: string, country?: CountryCode): PhoneNumber | undefined {
   const number = parsePhoneNumberFromString(text, country);
@@ -26,13 +28,14 @@ export function isMobile(e164: string): boolean {
 }
 
 /**
- * Digits with no plus that are no national number. A national one with a digit too many or too few
- * often spells a foreign number, so only a long mobile one with no trunk prefix is taken.
+ * Digits with no plus that are no national number. A national one with a digit too many often spells
+ * a foreign one (916… is India's), so only a mobile number that no such slip explains is taken.
  */
-function foreignNumber(digits: string): PhoneNumber | undefined {
+function foreignNumber(digits: string, country: CountryCode): PhoneNumber | undefined {
   if (digits.startsWith('00')) return validNumber(`+${digits.slice(2)}`);
-  const plausible = digits.length >= SHORTEST_BARE_INTERNATIONAL && !digits.startsWith('8');
-  return plausible && isMobile(`+${digits}`) ? validNumber(`+${digits}`) : undefined;
+  if (digits.length < SHORTEST_BARE_INTERNATIONAL || !isMobile(`+${digits}`)) return undefined;
+  const slip = [1, 2].some((extra) => validNumber(digits.slice(0, -extra), country));
+  return slip && !NEIGHBOURS_NUMBER.test(digits) ? undefined : validNumber(`+${digits}`);
 }
 
 function lengthFault(dialled: string, country: CountryCode): FieldFault {
@@ -57,12 +60,13 @@ export function readPhone(typed: string, countryCode: string = HOME_COUNTRY): Re
   if (/\d[\s,(]*(доб|вн|ext|x|#)\D*\d/i.test(text)) return { fault: 'phoneExtension' };
   if (!digits || /\d[^\d\p{L}]*\p{L}\D*\d/u.test(text)) return { fault: 'phoneInvalid' };
 
-  // "+8 912…" is the Russian trunk prefix with a stray plus: no country's code is 8.
-  const plus = /^\D*\+(?!8[\s(-])/.test(text);
+  // "+8 912…" is the Russian trunk prefix with a stray plus: no country's code is 8 or 89.
+  const plus = /^\D*\+(?!8[\s(9-])/.test(text);
   // Where lengths vary, a mobile number behind its own country's code also spells some long landline.
   const international = plus || (digits.startsWith(getCountryCallingCode(country)) && isMobile(`+${digits}`));
   const dialled = international ? `+${digits}` : digits;
-  const number = validNumber(dialled, country) ?? (international ? undefined : foreignNumber(digits));
+  const number =
+    validNumber(dialled, country) ?? (international ? undefined : foreignNumber(digits, country));
   return number ? { value: number.number } : { fault: lengthFault(dialled, country) };
 }
 

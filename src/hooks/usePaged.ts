@@ -13,10 +13,11 @@ const NOTHING: never[] = [];
 export function usePaged<Item>(
   key: readonly unknown[],
   watchFirst: ((count: number) => Watch<Item[]>) | null,
+  pageSize: number = PAGE_SIZE,
 ): Paged<Item> {
   const list = hashKey([useSession().uid, ...key]);
   const [widened, setWidened] = useState<{ list: string; count: number; shown: Item[] } | null>(null);
-  const { count, shown } = widened?.list === list ? widened : { count: PAGE_SIZE, shown: undefined };
+  const { count, shown } = widened?.list === list ? widened : { count: pageSize, shown: undefined };
   const live = useLive<Item[]>([...key, count], watchFirst?.(count) ?? null, NOTHING);
   const full = live.data?.length === count;
   return {
@@ -24,7 +25,7 @@ export function usePaged<Item>(
     data: live.data ?? shown,
     hasMore: live.data ? full : shown !== undefined,
     loadMore: () => {
-      if (live.data && full) setWidened({ list, count: count + PAGE_SIZE, shown: live.data });
+      if (live.data && full) setWidened({ list, count: count + pageSize, shown: live.data });
     },
   };
 }

@@ -1,3 +1,4 @@
+import type { Waiting } from '@/domain/console/waiting';
 import type { RegistrationRequest } from '@/domain/requests/request';
 
 import { keep } from './keep';
@@ -7,6 +8,8 @@ export interface Glance {
   supportUnread: number;
   teamUnread: number;
   newsUnread: number;
+  /** For a support agent. */
+  waiting: Waiting | null;
 }
 
 /** What Home and the tab bar show at a glance. Background listeners write it, so they never wait. */
@@ -15,4 +18,5 @@ export const glanceStore = keep<Glance>('glance', 1, {
   supportUnread: 0,
   teamUnread: 0,
   newsUnread: 0,
+  waiting: null,
 });

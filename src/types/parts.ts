@@ -1,5 +1,5 @@
 import type { ComponentType, Ref } from 'react';
-import type { ScrollViewProps, ViewProps } from 'react-native';
+import type { ScrollView, ScrollViewProps, ViewProps } from 'react-native';
 
 import type { MapParts } from './mapParts';
 import type { PageViewProps } from './pageView';

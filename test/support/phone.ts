@@ -37,7 +37,8 @@ async function startPhone(browser: Browser, faults: Set<string>, options: PhoneO
     viewport: { width, height: width < 360 ? 640 : 844 },
     locale: locale === 'ru' ? 'ru-RU' : 'en-US',
     timezoneId: 'Europe/Moscow',
-    permissions: ['clipboard-read', 'clipboard-write'],
+    // A page that `setOffline` served does not count as local, and would have to ask to reach the emulators.
+    permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
     storageState: account && (await storageSignedInAs(account.uid)),
   });
   const address = `2001:db8::${randomInt(0xffff).toString(16)}:${randomInt(0xffff).toString(16)}`;

@@ -18,7 +18,7 @@ interface Definition<Name extends CallableName, Level extends Access> {
   handle: (input: InputOf<Name>, caller: Callers[Level]) => Promise<OutputOf<Name>>;
 }
 
-function readInput<Input>(schema: InputSchema<Input>, data: unknown): Input {
+export function readInput<Input>(schema: InputSchema<Input>, data: unknown): Input {
   if (JSON.stringify(data).length > MAX_INPUT_CHARACTERS) throw refusal('inputTooLarge');
   if (typeof data !== 'object' || data === null || Array.isArray(data)) throw refusal('invalidInput');
   const checked = checkInput(schema, data);

@@ -16,6 +16,7 @@ export function requestKeeper(team: Team): PersonalDataKeeper {
       city: '',
       sponsorPartnerId: null,
       link: null,
+      delivery: null,
     },
     isForAnother: (request) => request.get('kind') === 'firstLine',
   });

@@ -4,6 +4,7 @@ import { Toasts } from '@/components/Toasts';
 import { useAccountUpkeep } from '@/hooks/accounts/useAccountUpkeep';
 import { useBusinessChatUpkeep } from '@/hooks/businessChats/useBusinessChatUpkeep';
 import { useChatUpkeep } from '@/hooks/chat/useChatUpkeep';
+import { useConsoleUpkeep } from '@/hooks/console/useConsoleUpkeep';
 import { useTeamUpkeep } from '@/hooks/team/useTeamUpkeep';
 import { useTrainingUpkeep } from '@/hooks/training/useTrainingUpkeep';
 import { useUpkeep } from '@/hooks/useUpkeep';
@@ -14,6 +15,7 @@ export function Background(): ReactElement {
   useUpkeep();
   useChatUpkeep();
   useBusinessChatUpkeep();
+  useConsoleUpkeep();
   useTeamUpkeep();
   useTrainingUpkeep();
   return <Toasts />;

@@ -42,7 +42,10 @@ const TOWN_PREFIX = /^\s*(г|гор|город)(\.\s*|\s+)/i;
 export function searchCities(typed: string, limit: number, country?: string): City[] {
   const towns = country ? cityIndex().filter(({ item }) => item.country === country) : cityIndex();
   if (!typed.trim()) return towns.slice(0, limit).map(({ item }) => item);
-  return searchNames(towns, typed.replace(TOWN_PREFIX, '')).slice(0, limit);
+  const name = typed.replace(TOWN_PREFIX, '');
+  // A comma may set off a region, or be the key of "б" in the wrong layout.
+  const found = searchNames(towns, name);
+  return (found.length > 0 ? found : searchNames(towns, name.split(',')[0] ?? '')).slice(0, limit);
 }
 
 /** The name, with the region where there is a namesake. */

@@ -19,6 +19,8 @@ export type PageEvent =
   | { type: 'failed'; fault: PageFault; url?: string }
   /** Android reports a followed link's bad certificate as if it were a picture's. */
   | { type: 'distrusted'; url: string }
+  /** The sheet has waited long enough, though the view is still trying. */
+  | { type: 'overdue' }
   | { type: 'processDied' }
   | { type: 'remounted'; url: string };
 
@@ -27,7 +29,7 @@ export interface PageState extends PagePlace {
   mount: { count: number; source: string };
   requested: string | null;
   progress: number;
-  failure: { fault: PageFault; url: string } | null;
+  failure: { fault: PageFault; url: string; overdue?: boolean } | null;
   /** The page that was on show before the current one. */
   previous: string | null;
   /** The page at which the view was last made anew after its process died. */
@@ -66,7 +68,7 @@ export function pageBeforeFailure({ failure, url, previous }: PageState): string
 
 function movedTo(state: PageState, { url, canGoBack, canGoForward }: PagePlace): PageState {
   // A late answer ends the silence. Any other failure stays: the view reports its error page as a success.
-  const failure = state.failure?.fault === 'silent' ? null : state.failure;
+  const failure = state.failure?.overdue ? null : state.failure;
   const moved = hostOf(url) !== '' && url !== state.url && !failure && { url, previous: state.url };
   return { ...state, ...moved, canGoBack, canGoForward, failure };
 }
@@ -100,6 +102,8 @@ export function nextPageState(state: PageState, event: PageEvent): PageState {
       return event.status >= 500 ? failedAt(state, 'server', event.url) : state;
     case 'failed':
       return failedAt(state, event.fault, event.url);
+    case 'overdue':
+      return { ...state, failure: { fault: 'silent', url: state.requested ?? state.url, overdue: true } };
     case 'distrusted':
       return event.url === (state.requested ?? state.url) ? failedAt(state, 'certificate', event.url) : state;
     case 'processDied':

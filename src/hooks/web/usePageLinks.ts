@@ -36,7 +36,7 @@ export function usePageLinks({ currentUrl, requested, load, onRequested }: PageL
     const question = {
       title: t('web.download.title'),
       text: t('web.download.text'),
-      action: t('web.openExternally'),
+      action: t('web.download.action'),
     };
     // A file that the page made itself has no address outside it, so the browser gets the page.
     if (await ask(question)) open(hostOf(url) ? url : currentUrl);

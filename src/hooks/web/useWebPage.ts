@@ -45,7 +45,7 @@ export function useWebPage(start: string, resume: boolean): WebPage {
   const waiting = awaitsAnswer(state);
   useEffect(() => {
     if (!waiting) return;
-    const timer = setTimeout(() => onEvent({ type: 'failed', fault: 'silent' }), ANSWER_WAIT);
+    const timer = setTimeout(() => onEvent({ type: 'overdue' }), ANSWER_WAIT);
     return () => clearTimeout(timer);
   }, [waiting, requested, mount]);
 

@@ -19,6 +19,8 @@ export const fieldFaults: Record<FieldFault, string> = {
   emailNoZone: 'The part after @ needs a dot, as in name@example.com',
   emailMixedAlphabets: 'The address mixes Russian and Latin letters. Type it again',
   partnerIdInvalid: 'An ID has only letters, digits and hyphens',
+  pinMissing: 'Confirm the place on the map',
+  pointInvalid: 'Enter latitude and longitude, like 55.7963, 49.1088',
   urlInvalid: 'Enter a link like https://example.com/page',
   urlNotHttps: 'The link must start with https://',
   consentMissing: 'Tick the consent box to continue',

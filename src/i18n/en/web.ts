@@ -36,6 +36,7 @@ export const web = {
   },
   download: {
     title: 'Download in the browser?',
+    action: 'Download',
     text: 'Files cannot be saved from here. The site may ask you to log in again there.',
   },
 };

@@ -20,6 +20,8 @@ export const fieldFaults: Translated<typeof english.fieldFaults> = {
   emailNoZone: 'После @ нужна точка, как в name@example.com',
   emailMixedAlphabets: 'В адресе смешаны русские и латинские буквы. Наберите его заново',
   partnerIdInvalid: 'В ID могут быть только буквы, цифры и дефис',
+  pinMissing: 'Подтвердите место на карте',
+  pointInvalid: 'Введите широту и долготу, например 55.7963, 49.1088',
   urlInvalid: 'Введите ссылку вида https://example.com/page',
   urlNotHttps: 'Ссылка должна начинаться с https://',
   consentMissing: 'Чтобы продолжить, отметьте согласие',

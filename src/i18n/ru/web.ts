@@ -36,6 +36,7 @@ export const web: Translated<typeof english.web> = {
   },
   download: {
     title: 'Скачать через браузер?',
+    action: 'Скачать',
     text: 'Отсюда файлы не сохраняются. В браузере сайт может попросить войти заново.',
   },
 };

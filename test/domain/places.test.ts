@@ -1,0 +1,57 @@
+import { cityLabel, searchCities } from '@/domain/cities/cities';
+import { countryName, likelyCountry, searchCountries } from '@/domain/countries';
+
+import typed from '../fixtures/typed-inputs.json';
+
+test.each([
+  ...typed.citySearch,
+  { typed: 'г.Уфа', first: 'Уфа' },
+  { typed: 'город Омск ', first: 'Омск' },
+  { typed: 'Казань, Россия', first: 'Казань' },
+  { typed: 'ЙОШКАР ОЛА', first: 'Йошкар-Ола' },
+  { typed: ',fhyfek', first: 'Барнаул' },
+  { typed: 'иукдшт', first: 'Берлин' },
+  { typed: 'München', first: 'Мюнхен' },
+  { typed: 'челны', first: 'Набережные Челны' },
+])('the town $typed is $first', ({ typed: text, first }) => {
+  expect(searchCities(text, 1)[0]?.name.ru).toBe(first);
+});
+
+test('namesakes are told apart by region', () => {
+  expect(searchCities('Железногорск', 2).map((city) => cityLabel(city, 'ru'))).toEqual([
+    'Железногорск, Курская область',
+    'Железногорск, Красноярский край',
+  ]);
+});
+
+test('suggestions keep to the chosen country, and start from its largest town', () => {
+  expect(searchCities('', 1, 'KZ')[0].name.en).toBe('Almaty');
+  expect(searchCities('Казань', 5, 'DE')).toEqual([]);
+});
+
+test.each([
+  ['рф', 'RU'],
+  ['Белоруссия', 'BY'],
+  ['germ', 'DE'],
+  ['rfpf[cnfy', 'KZ'],
+  ['США', 'US'],
+])('the country %s is %s', (text, code) => {
+  expect(searchCountries(text, 'en')[0]).toBe(code);
+});
+
+test('every listed country has a name in both languages', () => {
+  const codes = searchCountries('', 'ru');
+  expect(codes.length).toBeGreaterThan(230);
+  expect(
+    codes.filter((code) => !/[А-я]/.test(countryName(code, 'ru')) || countryName(code, 'en') === code),
+  ).toEqual([]);
+});
+
+test.each([
+  ['DE', 'DE'],
+  ['US', 'RU'],
+  ['001', 'RU'],
+  [null, 'RU'],
+])('a device in %s starts the form in %s', (region, country) => {
+  expect(likelyCountry(region)).toBe(country);
+});

@@ -1,0 +1,46 @@
+import { readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+
+import { describeApp } from '@/config/describeApp';
+import { readSettings } from '@/config/readSettings';
+
+const example = parseEnv(readFileSync('.env.example', 'utf8')) as Record<string, string>;
+
+test('a build stops, naming each setting that is missing or wrong', () => {
+  const environment = {
+    ...example,
+    ZVENO_TEAM_NAME: ' ',
+    ZVENO_LINK_LOGIN: 'http://example.org',
+    ZVENO_TIME_ZONE: 'Moscow',
+  };
+  for (const fault of [
+    'ZVENO_TEAM_NAME is missing',
+    'ZVENO_LINK_LOGIN cannot be "http://example.org"',
+    'ZVENO_TIME_ZONE cannot be "Moscow"',
+  ]) {
+    expect(() => readSettings(environment)).toThrow(fault);
+  }
+});
+
+test('.env.example lists every setting that is read', () => {
+  const read = new Set(readFileSync('src/config/readSettings.ts', 'utf8').match(/ZVENO_\w+/g));
+  expect(Object.keys(example).sort()).toEqual([...read].sort());
+});
+
+test('one host setting gives the links and both platforms’ app links', () => {
+  const settings = readSettings({ ...example, ZVENO_LINK_HOST: 'go.example.org' });
+  const { ios, android } = describeApp(settings, '.');
+  expect(settings.pagesUrl).toBe('https://go.example.org');
+  expect(ios.associatedDomains).toEqual(['applinks:go.example.org']);
+  expect(android.intentFilters).toMatchObject([{ autoVerify: true, data: [{ host: 'go.example.org' }] }]);
+});
+
+test.each(['Camera', 'Microphone', 'PhotoLibrary'])(
+  'iOS has the %s text that a site’s upload field needs, in both languages',
+  (name) => {
+    const { ios, locales } = describeApp(readSettings(example), '.');
+    const key = `NS${name}UsageDescription`;
+    expect(ios.infoPlist[key]).toMatch(/company site/);
+    expect(locales.ru).toMatchObject({ ios: { [key]: expect.stringMatching(/сайте компании/) } });
+  },
+);

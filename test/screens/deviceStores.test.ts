@@ -1,0 +1,63 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { AppState } from 'react-native';
+
+import { followNetwork } from '@/services/network';
+import { idempotencyKey } from '@/stores/drafts';
+import { keep, unsavedStores } from '@/stores/keep';
+import { linksStore, storeLinks } from '@/stores/links';
+import { networkStore, onReconnect } from '@/stores/network';
+
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(), getNetworkStateAsync: jest.fn() }));
+
+async function opened(stored: string) {
+  await AsyncStorage.setItem('zveno.sample', stored);
+  const store = keep('sample', 1, { notes: [] });
+  await store.open();
+  return store;
+}
+
+test('a read that fails once loses nothing', async () => {
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Database is locked'));
+  expect((await opened('{"version":1,"state":{"notes":["a"]}}')).getState()).toEqual({ notes: ['a'] });
+});
+
+test.each(['{"version":1,"sta', 'null', '{"version":1,"state":"x"}', '{"version":1,"state":{"notes":7}}'])(
+  'a store spoiled to %s opens empty',
+  async (stored) => expect((await opened(stored)).getState()).toEqual({ notes: [] }),
+);
+
+test('a write to a full disk is flagged and keeps the state in memory', async () => {
+  const store = await opened('null');
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk is full'));
+  await store.setState({ notes: ['a'] });
+  expect([store.getState().notes, unsavedStores.getState()['zveno.sample']]).toEqual([['a'], true]);
+});
+
+test('a submission keeps its key until its content changes', () => {
+  const key = idempotencyKey('request', { phone: '1' });
+  expect(idempotencyKey('request', { phone: '1' })).toBe(key);
+  expect(idempotencyKey('request', { phone: '2' })).not.toBe(key);
+});
+
+test('a kept link outlasts an empty list and one that is not https', () => {
+  const login = { key: 'login' as const, value: 'https://new.example', label_ru: 'Вход', label_en: 'Login' };
+  storeLinks([login]);
+  storeLinks([]);
+  storeLinks([{ ...login, value: 'http://new.example' }]);
+  expect(linksStore.getState()).toEqual({ login });
+});
+
+test('a stale "offline" is corrected when the app comes to the front', async () => {
+  jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true });
+  const reconnected = jest.fn();
+  followNetwork();
+  await Promise.resolve();
+  jest.mocked(addNetworkStateListener).mock.calls[0][0]({ isConnected: false });
+  onReconnect(reconnected);
+  expect(networkStore.getState().online).toBe(false);
+
+  jest.mocked(AppState.addEventListener).mock.calls.at(-1)[1]('active');
+  await Promise.resolve();
+  expect([networkStore.getState().online, reconnected.mock.calls.length]).toEqual([true, 1]);
+});
