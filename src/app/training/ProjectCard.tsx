@@ -1,3 +1,29 @@
-export function ProjectCard(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { useProjects } from '@/hooks/training/useProjects';
+
+/** The team's projects on Home. */
+export function ProjectCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const projects = useProjects();
+  if (projects.length === 0) return null;
+  return (
+    <Card flush>
+      {projects.map(({ id, title }, index) => (
+        <ListRow
+          key={id}
+          icon="rocket-outline"
+          overline={t('training.post.onlyInApp')}
+          title={title}
+          divided={index > 0}
+          onPress={() => navigate('Project', { id })}
+        />
+      ))}
+    </Card>
+  );
 }
