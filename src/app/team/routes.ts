@@ -1,5 +1,15 @@
 import type { RouteOptions } from '../shell/routeOptions';
 
-export type TeamRoutes = { InvitationCode: undefined };
+export type TeamRoutes = {
+  InvitationCode: undefined;
+  Invitation: { code: string };
+  InvitationOptions: undefined;
+  FirstLineForm: undefined;
+};
 
-export const teamRoutes: RouteOptions<TeamRoutes> = { InvitationCode: {} };
+export const teamRoutes: RouteOptions<TeamRoutes> = {
+  InvitationCode: {},
+  Invitation: {},
+  InvitationOptions: {},
+  FirstLineForm: {},
+};

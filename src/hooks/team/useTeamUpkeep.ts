@@ -1,1 +1,24 @@
-export function useTeamUpkeep(): void {}
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/Toasts';
+
+import { useSession } from '../useSession';
+import { useInvitationLinks } from './useInvitationLinks';
+import { useSponsor } from './useSponsor';
+
+/** Comes once a launch, and not in the middle of a first sign-in, which ends with the name. */
+function useSponsorReminder(): void {
+  const { t } = useTranslation();
+  const named = Boolean(useSession().user?.fullName);
+  const due = useSponsor().offers.length > 0 && named;
+  const remind = useEffectEvent(() => showToast(t('team.sponsor.reminder'), 'info'));
+  useEffect(() => {
+    if (due) remind();
+  }, [due]);
+}
+
+export function useTeamUpkeep(): void {
+  useInvitationLinks();
+  useSponsorReminder();
+}

@@ -1,0 +1,26 @@
+import type { RefusalReason } from '@/domain/refusals';
+import { sponsorshipIdSchema } from '@/domain/team/contracts';
+
+import { type Callable, callable } from '../common/callable';
+import { db } from '../common/firebase';
+import { refusal } from '../common/refusal';
+import { linkAccount, readSponsorships } from './ties';
+
+export const confirmSponsor = (): Callable<'confirmSponsor'> =>
+  callable({
+    name: 'confirmSponsor',
+    access: 'partner',
+    schema: sponsorshipIdSchema,
+    handle: async ({ id }, { user }) => {
+      const refused = await db().runTransaction<RefusalReason | null>(async (transaction) => {
+        const sponsorships = await readSponsorships(user.phone, transaction);
+        if (!sponsorships.some((one) => one.id === id)) return 'notFound';
+        const current = sponsorships.find(({ status }) => status === 'joined');
+        if (current) return current.id === id ? null : 'alreadySponsored';
+        linkAccount(transaction, id, user);
+        return null;
+      });
+      if (refused) throw refusal(refused);
+      return null;
+    },
+  });
