@@ -1,5 +1,9 @@
 import type { RouteOptions } from '../shell/routeOptions';
 
-export type ChatRoutes = { SupportChat: undefined };
+export type ChatRoutes = {
+  SupportChat: undefined;
+  /** Another person's thread, for an agent. */
+  SupportThread: { chatId: string };
+};
 
-export const chatRoutes: RouteOptions<ChatRoutes> = { SupportChat: {} };
+export const chatRoutes: RouteOptions<ChatRoutes> = { SupportChat: {}, SupportThread: {} };

@@ -1,5 +1,86 @@
 import type { ChatRefusal } from '@/domain/chat/contracts';
 
-export const chat = {};
+export const chat = {
+  message: 'Message',
+  send: 'Send',
+  counter: '{{length}} / {{most}}',
+  tooLong_one: 'Too long by {{count}} character',
+  tooLong_other: 'Too long by {{count}} characters',
+  mark: { sending: 'Sending', sent: 'Sent', read: 'Read', failed: 'Not sent' },
+  offline: 'Offline. Messages will be sent when you reconnect.',
+  historyOffline: 'Earlier messages will show once you are online.',
+  historyFailed: 'The conversation did not load',
+  unread: 'New messages',
+  toNewest: 'Go to the newest message',
+  actionsHint: 'Opens the actions for this message',
+  copyText: 'Copy text',
+  openLink: 'Open link',
+  ownPreview: 'You: {{text}}',
+  preview: '{{name}}: {{text}}',
+  failedToast: 'A message was not sent. Open its chat to try again.',
+  discard: { title: 'Delete this message?', text: 'It has not been sent, and its text will be lost.' },
+  support: {
+    title: 'Support chat',
+    name: 'Support',
+    agent: '{{name}} · Support',
+    consentGiven: 'Consent given on {{date}}',
+    viewConsent: 'View',
+    empty: {
+      title: 'How can we help?',
+      text: 'Ask about registration, orders or the app. The team’s support will answer right here.',
+    },
+  },
+  inbox: {
+    filter: 'Which chats to show',
+    open: 'Open',
+    resolved: 'Resolved',
+    guest: 'Guest',
+    partner: 'Partner',
+    unnamed: '{{role}} {{tag}}',
+    status: { waiting: 'Awaiting a reply', answered: 'Answered', resolved: 'Resolved' },
+    waited: {
+      minutes: 'Waiting {{amount}} min',
+      hours: 'Waiting {{amount}} h',
+      days: 'Waiting {{amount}} d',
+    },
+    requests: 'Their requests',
+    resolve: 'Resolve',
+    reopen: 'Reopen',
+    resolvedToast: 'Resolved. A new message reopens the chat.',
+    reopenedToast: 'The chat is open again',
+    empty: {
+      open: { title: 'No open chats', text: 'New questions appear here, with the longest wait on top.' },
+      resolved: {
+        title: 'Nothing resolved yet',
+        text: 'Resolve a chat when its question is settled, and it moves here.',
+      },
+    },
+    gone: {
+      title: 'This chat is gone',
+      text: 'The person has erased it, or has signed in and it has moved to their account’s chat.',
+    },
+  },
+  replies: {
+    title: 'Saved replies',
+    add: 'New reply',
+    edit: 'Edit reply',
+    editNamed: 'Edit “{{title}}”',
+    search: 'Find a reply',
+    name: 'Short name',
+    text: 'Reply text',
+    saved: 'Reply saved',
+    deleted: 'Reply deleted',
+    noMatch: 'Try another word from the reply’s name or text.',
+    empty: {
+      title: 'No saved replies yet',
+      text: 'Save the answers that you give often. Every agent can use and edit them.',
+    },
+    remove: { title: 'Delete this reply?', text: '“{{title}}” will be gone for every agent.' },
+  },
+};
 
-export const chatRefusals: Record<ChatRefusal, string> = {};
+export const chatRefusals: Record<ChatRefusal, string> = {
+  chatConsentMissing: 'Your consent is needed again. Agree, then retry.',
+  threadHasNewMessage: 'A new message has just come. Read it before you resolve the chat.',
+  tooManyReplies: 'There is room for {{most}} saved replies. Delete one first.',
+};

@@ -1,0 +1,29 @@
+import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+
+import { isSupportThread } from '@/domain/chat/chat';
+import type { User } from '@/domain/user';
+
+import { changeEach, db, entityOf } from '../common/firebase';
+import { chatsNaming, naming } from './names';
+import { refreshChat } from './refreshChat';
+
+export const followMessages = (): object =>
+  onDocumentCreated({ document: 'chats/{chatId}/messages/{id}', retry: true }, ({ params, data }) =>
+    refreshChat(params.chatId, data?.get('senderId')),
+  );
+
+export const followReadMarkers = (): object =>
+  onDocumentWritten({ document: 'chats/{chatId}/readMarkers/{uid}', retry: true }, async ({ params }) => {
+    if (isSupportThread(params.chatId)) await refreshChat(params.chatId);
+  });
+
+export const followNames = (): object =>
+  onDocumentUpdated({ document: 'users/{uid}', retry: true }, async ({ params: { uid }, data }) => {
+    if (data?.before.get('fullName') === data?.after.get('fullName')) return;
+    // The event may be an old one.
+    const user = entityOf<User>(await db().doc(`users/${uid}`).get());
+    if (!user) return;
+    await changeEach(chatsNaming(uid).select('kind', 'ownerId'), (batch, chat) =>
+      batch.update(chat.ref, naming(chat.data(), uid, user.fullName), { lastUpdateTime: chat.updateTime }),
+    );
+  });

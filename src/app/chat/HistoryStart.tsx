@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Aside } from '@/components/chat/Aside';
+import { useOnline } from '@/hooks/useNetwork';
+import { colors, size } from '@/styles/theme';
+import type { Paged } from '@/types/live';
+
+interface HistoryStartProps {
+  history: Paged<unknown>;
+  /** Stands above the very first message. */
+  children: ReactNode;
+}
+
+/** What is above the oldest message on the screen. */
+export function HistoryStart({ history: { data, status, hasMore }, children }: HistoryStartProps): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  if (status === 'error') return null;
+  if (data && !hasMore) return children;
+  if (status === 'offline' || !online)
+    return <Aside icon="cloud-offline-outline" text={t('chat.historyOffline')} />;
+  return (
+    <ActivityIndicator aria-label={t('common.loading')} color={colors.brandText} style={styles.loading} />
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { height: size.touch },
+});

@@ -1,0 +1,34 @@
+import { limit, orderBy, query, where } from 'firebase/firestore';
+
+import type { BusinessChat } from '@/domain/businessChats/businessChat';
+import type { Watch } from '@/types/live';
+
+import { chatPath } from '../chat/messages';
+import { collectionAt, documentAt, watchDocument, watchQuery, writeNow } from '../documents';
+
+/** The most recently active first. */
+export function watchChats(uid: string, count: number): Watch<BusinessChat[]> {
+  return watchQuery(() =>
+    query(
+      collectionAt('chats'),
+      where('kind', '==', 'business'),
+      where('memberIds', 'array-contains', uid),
+      orderBy('activeAt', 'desc'),
+      limit(count),
+    ),
+  );
+}
+
+export const watchChat = (chatId: string): Watch<BusinessChat | null> => watchDocument(chatPath(chatId));
+
+export function renameChat(chatId: string, title: string): Promise<void> {
+  return writeNow(async (transaction) => void transaction.update(documentAt(chatPath(chatId)), { title }));
+}
+
+/** The server then deletes its messages. */
+export function deleteChat(chatId: string): Promise<void> {
+  return writeNow(async (transaction) => {
+    const chat = await transaction.get(documentAt(chatPath(chatId)));
+    if (chat.exists()) transaction.delete(chat.ref);
+  });
+}
