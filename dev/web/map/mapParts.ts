@@ -1,3 +1,5 @@
 import type { MapParts } from '@/types/mapParts';
 
-export const mapParts: MapParts = {};
+import { PreviewMap } from './PreviewMap';
+
+export const mapParts: MapParts = { MapView: PreviewMap };

@@ -6,6 +6,7 @@ import { LiveList } from '@/components/LiveList';
 import { StatePanel } from '@/components/StatePanel';
 import { useOwnRequests } from '@/hooks/requests/useOwnRequests';
 
+import { OwnOfficeCard } from '../offices/OwnOfficeCard';
 import type { ScreenProps } from '../routes';
 import { Screen } from '../shell/Screen';
 import { OwnRequestCard } from './OwnRequestCard';
@@ -17,7 +18,9 @@ export function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests'>): Rea
     <Screen title={t('requests.mine.title')} layout="bare">
       <LiveList
         live={requests}
-        renderItem={(request) => <OwnRequestCard request={request} />}
+        renderItem={(item) =>
+          'kind' in item ? <OwnRequestCard request={item} /> : <OwnOfficeCard office={item} />
+        }
         empty={
           <StatePanel
             icon="documents-outline"

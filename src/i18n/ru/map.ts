@@ -1,4 +1,50 @@
 import type * as english from '../en/map';
 import type { Translated } from '../translated';
 
-export const map: Translated<typeof english.map> = {};
+export const map: Translated<typeof english.map> = {
+  showList: 'Показать список',
+  showMap: 'Показать карту',
+  search: 'Название или адрес',
+  openSearch: 'Поиск центров',
+  byType: 'Тип центра',
+  filter: { all: 'Все', regional: 'Региональные', office: 'Офисы', representative: 'Представительства' },
+  type: { regional: 'Региональный центр', office: 'Офис', representative: 'Представительство' },
+  count_one: '{{count}} центр',
+  count_few: '{{count}} центра',
+  count_many: '{{count}} центров',
+  count_other: '{{count}} центра',
+  atOnePoint_one: '{{count}} центр в этой точке',
+  atOnePoint_few: '{{count}} центра в этой точке',
+  atOnePoint_many: '{{count}} центров в этой точке',
+  atOnePoint_other: '{{count}} центра в этой точке',
+  km: '{{whole}},{{tenth}} км',
+  nearest: 'Рядом',
+  byCity: 'По городу',
+  directions: 'Маршрут',
+  call: 'Позвонить: {{phone}}',
+  showOnMap: 'Показать на карте',
+  onlyYou: 'Пока поддержка не одобрит этот офис, его видите только вы.',
+  origin: { title: 'Откуда:', device: 'ваше местоположение', clear: 'Не сортировать по расстоянию' },
+  position: {
+    denied: 'У приложения нет доступа к геопозиции.',
+    unavailable: 'Не удалось определить, где вы.',
+    chooseCity: 'Выберите город — посчитаем расстояния от него.',
+  },
+  city: {
+    title: 'Выберите город',
+    search: 'Поиск города',
+    none: 'Проверьте написание или выберите ближайший город покрупнее.',
+    credit: 'Города: GeoNames, CC BY 4.0',
+  },
+  kept: 'Сохранённый список · {{moment}}',
+  refresh: 'Обновить список',
+  expired: {
+    title: 'Сохранённый список устарел',
+    text: 'Ему больше 7 дней: центры могли переехать или закрыться. Подключитесь к интернету, чтобы обновить его.',
+  },
+  noMatch: { text: 'Попробуйте другое название, город или тип.', reset: 'Показать все центры' },
+  empty: {
+    title: 'Центров пока нет',
+    text: 'Знаете адрес офиса? Добавьте его — после проверки он появится здесь.',
+  },
+};

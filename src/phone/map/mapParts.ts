@@ -1,3 +1,6 @@
+import { settings } from '@/config/settings';
 import type { MapParts } from '@/types/mapParts';
 
-export const mapParts: MapParts = {};
+import { withToken } from './withToken';
+
+export const mapParts: MapParts = { MapView: withToken(settings.mapboxToken) };
