@@ -1,29 +1,36 @@
-import { onAuthStateChanged, signInAnonymously } from 'firebase/auth';
+import { signInAnonymously } from 'firebase/auth';
 
-import { sessionStore } from '@/stores/session';
+import { Refusal } from '@/domain/refusals';
+import { departuresStore } from '@/stores/session';
 
 import { backend } from './backend';
 import { withinPatience } from './patience';
 
+let lastChange: Promise<unknown> = Promise.resolve();
 let starting: Promise<string> | null = null;
 
-async function currentOrGuest(): Promise<string> {
+/** Runs changes of who holds the device one at a time. Nothing gets a session while one is under way. */
+export function changeSession<Result>(change: () => Promise<Result>): Promise<Result> {
+  const result = lastChange.then(change);
+  lastChange = result.catch(() => {});
+  return result;
+}
+
+async function currentOrGuest(departuresWhenAsked: number): Promise<string> {
   const { auth } = backend();
   // A guest session started before the stored one is restored would replace it.
   await auth.authStateReady();
-  return auth.currentUser?.uid ?? (await signInAnonymously(auth)).user.uid;
+  return changeSession(async () => {
+    // Work begun for one person must not go on in the next one's name.
+    if (departuresStore.getState().count !== departuresWhenAsked) throw new Refusal({ reason: 'noSession' });
+    return auth.currentUser?.uid ?? (await signInAnonymously(auth)).user.uid;
+  });
 }
 
 /** The uid of whoever holds the device. Someone with no session yet gets a guest's. */
 export function ensureSession(): Promise<string> {
-  starting ??= currentOrGuest().finally(() => {
+  starting ??= currentOrGuest(departuresStore.getState().count).finally(() => {
     starting = null;
   });
   return withinPatience(starting);
-}
-
-export function followSession(): () => void {
-  return onAuthStateChanged(backend().auth, (current) =>
-    sessionStore.setState({ uid: current?.uid ?? null }),
-  );
 }

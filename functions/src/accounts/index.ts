@@ -2,7 +2,18 @@ import type { AccountCallables } from '@/domain/accounts/contracts';
 
 import type { Dependencies } from '../common/dependencies';
 import type { FunctionsFor } from '../common/functionsFor';
+import { deleteAccount } from '../privacy/deleteAccount';
+import { withdrawConsent } from '../privacy/withdrawConsent';
+import { adoptGuestData } from './adoptGuestData';
+import { sendSignInCode } from './sendSignInCode';
+import { verifySignInCode } from './verifySignInCode';
 
-export function accountFunctions(_dependencies: Dependencies): FunctionsFor<AccountCallables> {
-  return {};
+export function accountFunctions(dependencies: Dependencies): FunctionsFor<AccountCallables> {
+  return {
+    sendSignInCode: sendSignInCode(dependencies),
+    verifySignInCode: verifySignInCode(dependencies),
+    adoptGuestData: adoptGuestData(dependencies),
+    withdrawConsent: withdrawConsent(dependencies),
+    deleteAccount: deleteAccount(dependencies),
+  };
 }

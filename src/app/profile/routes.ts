@@ -1,5 +1,14 @@
 import type { RouteOptions } from '../shell/routeOptions';
 
-export type ProfileRoutes = { SignIn: undefined; EditProfile: undefined; Consent: undefined };
+export type ProfileRoutes = Record<
+  'SignIn' | 'EditProfile' | 'Consent' | 'DeleteAccount' | 'About',
+  undefined
+>;
 
-export const profileRoutes: RouteOptions<ProfileRoutes> = { SignIn: {}, EditProfile: {}, Consent: {} };
+export const profileRoutes: RouteOptions<ProfileRoutes> = {
+  SignIn: {},
+  EditProfile: {},
+  Consent: {},
+  DeleteAccount: {},
+  About: {},
+};
