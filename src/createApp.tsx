@@ -1,19 +1,17 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { type Core, CoreProvider } from '@/app/shell/core';
 import { CrashBoundary, CrashReporter } from '@/app/shell/CrashBoundary';
-import { RootNavigator } from '@/app/shell/RootNavigator';
+import { Launch, type LaunchProps } from '@/app/shell/Launch';
 import { useLaunch } from '@/hooks/useLaunch';
 import { i18n } from '@/i18n/texts';
 
-interface Entry {
+interface Entry extends LaunchProps {
   /** Wraps the whole app. */
   Root: ComponentType<{ children: ReactNode }>;
   reportError: (error: unknown) => void;
-  /** Loads Firebase, the phone parts and every screen but Home. It is called once Home is drawn. */
-  loadCore: () => Promise<{ core: Core }>;
 }
 
 export function createApp({ Root, reportError, loadCore }: Entry): ComponentType {
@@ -21,16 +19,11 @@ export function createApp({ Root, reportError, loadCore }: Entry): ComponentType
     const launched = useLaunch();
     return (
       <Root>
+        <StatusBar style="dark" />
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <I18nextProvider i18n={i18n}>
             <CrashReporter value={reportError}>
-              <CrashBoundary>
-                {launched && (
-                  <CoreProvider load={loadCore}>
-                    <RootNavigator />
-                  </CoreProvider>
-                )}
-              </CrashBoundary>
+              <CrashBoundary>{launched && <Launch loadCore={loadCore} />}</CrashBoundary>
             </CrashReporter>
           </I18nextProvider>
         </SafeAreaProvider>

@@ -1,11 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
 
-import { screens } from '@/app/screens';
-import { Background } from '@/app/shell/Background';
-import type { Core } from '@/app/shell/core';
+import type { Core } from '@/app/shell/Launch';
+import { RootNavigator } from '@/app/shell/RootNavigator';
 import { PartsContext } from '@/contexts/PartsContext';
-import { QuestionProvider } from '@/contexts/QuestionContext';
 import { type Backend, provideBackend } from '@/services/backend';
 import { queryClient } from '@/services/queryClient';
 import type { Parts } from '@/types/parts';
@@ -18,16 +15,13 @@ interface CoreEntry {
 /** Everything that Home does not need in order to be drawn. */
 export function createCore({ connect, parts }: CoreEntry): Core {
   provideBackend(connect);
-
-  function Providers({ children }: { children: ReactNode }): ReactElement {
+  return function LoadedApp({ asked }) {
     return (
       <PartsContext value={parts}>
         <QueryClientProvider client={queryClient}>
-          <QuestionProvider>{children}</QuestionProvider>
+          <RootNavigator asked={asked} />
         </QueryClientProvider>
       </PartsContext>
     );
-  }
-
-  return { screens, Background, Providers };
+  };
 }

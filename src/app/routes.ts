@@ -27,7 +27,7 @@ type SectionRoutes = BusinessChatRoutes &
 
 export type RootRoutes = SectionRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
 
-/** The screens that open over the tabs. They are known from the start, and their code comes with the core. */
+/** The screens that open over the tabs. */
 export const sectionRoutes: RouteOptions<SectionRoutes> = {
   ...businessChatRoutes,
   ...chatRoutes,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -11,8 +11,24 @@ import { Icon } from './Icon';
 /** Below the header, so that its buttons stay within reach. */
 const TOP_OFFSET = 72;
 
-export function showToast(text: string, type: 'success' | 'error' = 'success'): void {
-  Toast.show({ type, text1: text, visibilityTime: type === 'error' ? 5000 : 2500 });
+const TYPES = {
+  success: { icon: 'checkmark-circle', visibilityTime: 2500 },
+  info: { icon: 'information-circle', visibilityTime: 5000 },
+  error: { icon: 'alert-circle', visibilityTime: 5000 },
+} as const;
+
+type ToastType = keyof typeof TYPES;
+
+let latest: { text1: string; type: ToastType; until: number } | undefined;
+
+function showLatest(): void {
+  const visibilityTime = (latest?.until ?? 0) - Date.now();
+  if (visibilityTime > 0) Toast.show({ ...latest, visibilityTime });
+}
+
+export function showToast(text: string, type: ToastType = 'success'): void {
+  latest = { text1: text, type, until: Date.now() + TYPES[type].visibilityTime };
+  showLatest();
   AccessibilityInfo.announceForAccessibility(text);
 }
 
@@ -20,7 +36,7 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): Re
   if (!text1) return null;
   return (
     <View role="status" aria-hidden={!isVisible} style={[styles.toast, type === 'error' && styles.failure]}>
-      <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} size={20} color="onDark" />
+      <Icon name={TYPES[type as ToastType].icon} size={20} color="onDark" />
       <Copy variant="label" color="onDark" style={styles.text}>
         {text1}
       </Copy>
@@ -28,10 +44,12 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): Re
   );
 }
 
-const config: ToastConfig = { success: renderToast, error: renderToast };
+const config: ToastConfig = { success: renderToast, info: renderToast, error: renderToast };
 
 /** Mounted at the root, and again inside each native modal, which would hide the root's. */
 export function Toasts(): ReactElement {
+  // A toast shown as a sheet closes moves to the screen beneath.
+  useEffect(() => showLatest, []);
   return <Toast config={config} topOffset={useSafeAreaInsets().top + TOP_OFFSET} />;
 }
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -17,11 +16,12 @@ import { colors, space } from '@/styles/theme';
 
 import { ConsoleCard } from '../console/ConsoleCard';
 import { ProjectCard } from '../training/ProjectCard';
+import { useOpen } from './useOpen';
 
-/** Drawn from the device's stores alone: nothing that it imports may reach Firebase. */
+/** Drawn from the device's stores alone: nothing that it imports may reach Firebase or the navigator. */
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigate = useOpen();
   const { top } = useSafeAreaInsets();
   const greeting = useGreeting();
   const link = useLinks();

@@ -1,5 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
-import { Component, type ContextType, createContext, type ReactElement, type ReactNode, use } from 'react';
+import { Component, type ContextType, createContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,23 +8,25 @@ import { colors } from '@/styles/theme';
 
 export const CrashReporter = createContext<(error: unknown) => void>(() => {});
 
-function Crashed({ onRetry }: { onRetry: () => void }): ReactElement {
+interface CrashBoundaryProps {
+  onLeave?: () => void;
+  children: ReactNode;
+}
+
+function Crashed({ onRetry, onLeave }: { onRetry: () => void; onLeave?: () => void }): ReactElement {
   const { t } = useTranslation();
-  const navigation = use(NavigationContext);
   return (
     <View style={styles.page}>
       <StatePanel icon="construct-outline" title={t('common.crash.title')} text={t('common.crash.text')}>
         <Button label={t('common.retry')} onPress={onRetry} />
-        {navigation?.canGoBack() && (
-          <Button look="plain" label={t('common.back')} onPress={navigation.goBack} />
-        )}
+        {onLeave && <Button look="plain" label={t('common.back')} onPress={onLeave} />}
       </StatePanel>
     </View>
   );
 }
 
 /** Stands around the app and around each screen, so one screen's fault leaves the others working. */
-export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
+export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: boolean }> {
   static override contextType = CrashReporter;
 
   override state = { crashed: false };
@@ -40,7 +41,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
 
   override render(): ReactNode {
     return this.state.crashed ? (
-      <Crashed onRetry={() => this.setState({ crashed: false })} />
+      <Crashed onLeave={this.props.onLeave} onRetry={() => this.setState({ crashed: false })} />
     ) : (
       this.props.children
     );

@@ -1,7 +1,7 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Copy } from '@/components/Copy';
 import { CountBadge } from '@/components/CountBadge';
@@ -14,9 +14,15 @@ import { colors, size, space } from '@/styles/theme';
 
 import type { TabRoutes } from '../routes';
 
+interface TabBarProps {
+  current: string | undefined;
+  onSelect: (name: keyof TabRoutes) => void;
+}
+
 const ICONS = { Home: 'home', Team: 'people', Training: 'school', Map: 'map', Profile: 'person' } as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ current, onSelect }: TabBarProps): ReactElement {
+  const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const online = useOnline();
   const { teamUnread, newsUnread } = useGlance();
@@ -25,9 +31,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View>
       {!online && <OfflineBanner text={t('common.offlineBanner')} />}
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabRoutes;
-          const selected = index === state.index;
+        {(Object.keys(ICONS) as (keyof TabRoutes)[]).map((name) => {
+          const selected = name === current;
           const color = selected ? 'brandText' : 'textSecondary';
           const label = t(`common.tabs.${name}`);
           const count = counts[name];
@@ -37,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-selected={selected}
               aria-label={count ? t('common.withNew', { label, count }) : label}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => onSelect(name)}
               style={styles.tab}
             >
               <View>

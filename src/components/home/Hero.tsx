@@ -20,7 +20,7 @@ export function Hero({ greeting }: HeroProps): ReactElement {
   return (
     <LinearGradient colors={[colors.brandLight, colors.brandDeep]} style={styles.hero}>
       <View style={styles.brand}>
-        <Image aria-hidden source={mark} style={styles.mark} />
+        <Image aria-hidden source={mark} fadeDuration={0} style={styles.mark} />
         <Copy variant="title" color="onBrand">
           {t('common.appName')}
         </Copy>

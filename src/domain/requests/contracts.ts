@@ -1,4 +1,4 @@
-import { type InferType, lazy, object } from 'yup';
+import { type InferType, object } from 'yup';
 
 import {
   choiceField,
@@ -16,8 +16,8 @@ import { OWN_REQUEST_KINDS } from './request';
 /** The one statement of the registration form's rules, for the app, the callables and the web page. */
 export const applicantSchema = object({
   applicantName: nameField(),
-  phone: lazy((_, { parent }) =>
-    phoneField(typeof parent?.country === 'string' ? parent.country : undefined),
+  phone: phoneField().when('country', ([country]) =>
+    phoneField(typeof country === 'string' ? country : undefined),
   ),
   email: optional(emailField()),
   country: countryField(),

@@ -3,6 +3,7 @@ import { useLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/Toasts';
+import type { InputSchema } from '@/domain/checkInput';
 import { likelyCountry } from '@/domain/countries';
 import { formatPhone } from '@/domain/phone';
 import { applicantSchema } from '@/domain/requests/contracts';
@@ -19,11 +20,18 @@ interface ApplicantFormOptions {
   kind: RequestKind;
   /** What else tells this request from another with the same fields, such as an invitation's code. */
   variant?: string;
+  /** For a form that hides a field, whose drafted value must not hold it back. */
+  schema?: InputSchema<Applicant>;
   send: (request: Applicant & Envelope) => Promise<Receipt>;
 }
 
 /** The registration form of every kind. Once sent, its screen gives way to "Request sent". */
-export function useApplicantForm({ kind, variant, send }: ApplicantFormOptions): ApplicantForm {
+export function useApplicantForm({
+  kind,
+  variant,
+  schema = applicantSchema,
+  send,
+}: ApplicantFormOptions): ApplicantForm {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useSession();
@@ -41,7 +49,7 @@ export function useApplicantForm({ kind, variant, send }: ApplicantFormOptions):
       city: '',
       sponsorPartnerId: '',
     },
-    schema: applicantSchema,
+    schema,
     variant: [kind, variant],
     send,
     onSent: () => {

@@ -29,7 +29,7 @@ export const common: Translated<typeof english.common> = {
   yesterday: 'Вчера',
   nothingFound: 'Ничего не найдено',
   phoneHint: 'В любом формате. Иностранный — через +',
-  phoneReadAs: 'Сохраним как {{phone}}',
+  phoneReadAs: 'Распознали как {{phone}}',
   cannotOpen: 'На устройстве нет приложения для этой ссылки',
   cannotShare: 'Не удалось поделиться. Попробуйте ещё раз.',
   cannotCopy: 'Не удалось скопировать. Попробуйте ещё раз.',
