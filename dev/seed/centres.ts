@@ -90,15 +90,13 @@ export function sampleCentres(): Centre[] {
     .flatMap(([country, count]) => searchCities('', count, country))
     .flatMap((town, rank) => typesIn(town, rank).map((type) => ({ town, type })))
     .map(({ town, type }, index) => sampleCentre(town, type, index));
-  const nextDoor = centres
-    .slice(0, 1)
-    .map((host): Centre => ({
-      ...host,
-      id: 'sample-next-door',
-      type: 'office',
-      name: 'Учебный класс «Север»',
-      address: `${host.address}, офис 12`,
-    }));
+  const nextDoor = centres.slice(0, 1).map((host): Centre => ({
+    ...host,
+    id: 'sample-next-door',
+    type: 'office',
+    name: 'Учебный класс «Север»',
+    address: `${host.address}, офис 12`,
+  }));
   return [...centres, ...nextDoor];
 }
 

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { sampleOffice } from '../../dev/seed/offices';
+import { requestDocument } from '../../dev/seed/requests';
 import { db } from '../../functions/src/common/firebase';
+import { makeAgent, scrollTo } from '../support/console';
 import { documentsWith } from '../support/database';
 import {
   dropCentre,
@@ -117,7 +119,7 @@ test('check 10: support corrects and approves an office, and it appears on every
   await openList(guest, office.name);
   await expect(guest.text('Nothing found')).toBeVisible();
 
-  const agent = await openPhone({ account: await makeAccount({ role: 'support' }) });
+  const agent = await openPhone({ account: await makeAgent() });
   await review(agent, office.name);
   await expect(agent.page.getByRole('group', { name: 'Centres within 2 km' })).toContainText(
     `1.0 km${neighbour.name}`,
@@ -143,7 +145,7 @@ test('a rejection’s note reaches the submitter in My Requests', async ({ openP
   const partner = await openPhone({ account });
   await partner.tab('Profile').click();
   await partner.button('My Requests').click();
-  const agent = await openPhone({ account: await makeAccount({ role: 'support' }) });
+  const agent = await openPhone({ account: await makeAgent() });
   await review(agent, name);
   await agent.button('Reject').click();
   await agent.button('Already there').click();
@@ -153,7 +155,7 @@ test('a rejection’s note reaches the submitter in My Requests', async ({ openP
 
 test('support adds, edits and removes a regional centre', async ({ openPhone }) => {
   const name = uniqueName('Zentrum');
-  const agent = await openPhone({ account: await makeAccount({ role: 'support' }) });
+  const agent = await openPhone({ account: await makeAgent() });
   const { page, button, field } = agent;
   const stored = () => documentsWith('centres', 'name', name);
   await openModeration(agent);
@@ -176,4 +178,40 @@ test('support adds, edits and removes a regional centre', async ({ openPhone }) 
   await inDialog(agent, 'Remove').click();
   await expect(agent.text('Nothing found')).toBeVisible();
   expect(await stored()).toEqual([]);
+});
+
+test('My Requests lists requests and offices together, newest first, past its first page', async ({
+  openPhone,
+}) => {
+  const account = await makeAccount();
+  const closed = (hoursAgo: number) => ({
+    submittedBy: account.uid,
+    status: 'withdrawn' as const,
+    note: `Note ${hoursAgo}`,
+  });
+  const store = (hoursAgo: number) =>
+    hoursAgo % 10 === 1
+      ? db()
+          .collection('registrationRequests')
+          .add(
+            requestDocument({
+              applicantName: 'Мария Соколова',
+              phone: account.phone,
+              hoursAgo,
+              ...closed(hoursAgo),
+            }),
+          )
+      : db()
+          .collection('officeSubmissions')
+          .add(sampleOffice(account.uid, hoursAgo, closed(hoursAgo)));
+  await Promise.all(Array.from({ length: 25 }, (_, hoursAgo) => store(hoursAgo)));
+  const phone = await openPhone({ account });
+  await phone.tab('Profile').click();
+  await phone.button('My Requests').click();
+  const top = async (note: number) => (await phone.text(`Note ${note}`).boundingBox()).y;
+  await expect
+    .poll(async () => (await top(0)) < (await top(1)) && (await top(1)) < (await top(2)))
+    .toBe(true);
+  await scrollTo(phone, phone.text('Note 24'));
+  await expect(phone.text('Note 24')).toBeVisible();
 });

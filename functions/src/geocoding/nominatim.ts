@@ -7,7 +7,7 @@ const PATIENCE = 4 * SECOND;
 const BUILDING_RANK = 28;
 
 const INDOORS =
-  /(?<![\p{L}\d])(?:(?:офис|оф|квартира|кв|кабинет|каб|помещение|пом|этаж|эт|подъезд|павильон|office|suite|floor|room|apt)[.\s№#]*\d[^\s,]*|(?<=,\s*)\d+(?:-?й)?\s*(?:этаж|эт\.|подъезд))/giu;
+  /(?<![\p{L}\d])(?:(?:офис|оф|квартира|кв|кабинет|каб|помещение|пом|этаж|эт|подъезд|павильон|office|suite|floor|room|apt)[.\s№#]*\d[^\s,]*|(?<=,\s*)\d+(?:-?й)?\s*(?:этаж|эт\.|подъезд)(?!\s*\d))/giu;
 
 /** Nominatim finds "29 к2" but not "д. 29, корпус 2, офис 5". */
 export function shortenAddress(address: string): string {

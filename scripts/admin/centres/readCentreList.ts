@@ -27,10 +27,10 @@ function listed({ line, cells, fault }: TableRow): ListedCentre | string {
   if (fault) return fault;
   if ((cells.id ?? '').length > LONGEST_ID) return `id is longer than ${LONGEST_ID} characters`;
   try {
-    // A spreadsheet drops a number's leading zeros when it saves the file again.
+    // A spreadsheet may save the same number as 007, 7 or 7,00.
     return {
       line,
-      fileId: cells.id?.toUpperCase().replace(/^0+(?=\d+$)/, '') ?? null,
+      fileId: cells.id?.toUpperCase().replace(/^0*(\d+)([.,]0+)?$/, '$1') ?? null,
       details: readRow(cells),
     };
   } catch (error) {

@@ -1,6 +1,7 @@
 import { checkInput } from '@/domain/checkInput';
-import { searchCountries } from '@/domain/countries';
+import { countryName, searchCountries } from '@/domain/countries';
 import { countryField } from '@/domain/fields';
+import { LOCALES } from '@/domain/locale';
 import { CENTRE_TYPES, type CentreDetails, type CentreType, detailsOf } from '@/domain/map/centre';
 import { distanceKm, type Point, readDegrees, readPoint } from '@/domain/map/point';
 import { countryAt, townIn } from '@/domain/map/towns';
@@ -20,7 +21,7 @@ const IN_TOWN_KM = 50;
 const LONGEST_QUOTE = 60;
 
 export class BadCell extends Error {
-  constructor(cells: Cells, column: Column, cause: string) {
+  constructor(cells: Cells, column: Column, cause?: string) {
     const value = cells[column];
     super(value ? `${column} "${value.slice(0, LONGEST_QUOTE)}": ${cause}` : `${column} is empty`);
   }
@@ -57,7 +58,7 @@ function pointIn(cells: Cells, address: string): Point {
 }
 
 function addressIn({ city, address = '' }: Cells): string {
-  if (!city || !address) return address;
+  if (!city) return address;
   const town = foldForSearch(city).replace(/^(г|город) /, '');
   return ` ${foldForSearch(address)} `.includes(` ${town} `) ? address : `${city}, ${address}`;
 }
@@ -73,13 +74,21 @@ function typeIn(cells: Cells): CentreType {
   return type;
 }
 
+/** The start of a name will do only if it fits one country. */
+function countryCalled(name: string): string | undefined {
+  const codes = searchCountries(name, 'ru');
+  const isCalledSo = (code: string): boolean =>
+    LOCALES.some((locale) => foldForSearch(countryName(code, locale)) === foldForSearch(name));
+  return codes.length === 1 ? codes[0] : codes.find(isCalledSo);
+}
+
 function countryIn(cells: Cells, point: Point): string {
   if (!cells.country) return countryAt(point);
   const code = cells.country.toUpperCase();
   const found =
     /^[A-Z]{2}$/.test(code) && countryField().isValidSync(code)
       ? code
-      : searchCountries(cells.country.replace(/^республика /i, ''), 'ru')[0];
+      : (countryCalled(cells.country) ?? countryCalled(cells.country.replace(/^республика /i, '')));
   if (!found)
     throw new BadCell(cells, 'country', 'Write its name in Russian or English, or its two-letter code');
   return found;
@@ -87,6 +96,8 @@ function countryIn(cells: Cells, point: Point): string {
 
 /** The centre that a row describes, by the same rules as support's form. Throws a `BadCell`. */
 export function readRow(cells: Cells): CentreDetails {
+  // A total or a footnote under the table ends here.
+  if (!cells.address) throw new BadCell(cells, 'address');
   const address = addressIn(cells);
   const pin = pointIn(cells, address);
   const { input, faults } = checkInput(centreSchema, {

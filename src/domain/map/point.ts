@@ -46,7 +46,7 @@ export function readDegrees(typed: string, axis: keyof Point): number | null {
     .normalize('NFKC')
     .replace(/[\p{Pd}−]/u, '-')
     .replace(/ ?°$/, '');
-  const degrees = /^[+-]?\d+([.,]\d+)?$/.test(text) ? Number(text.replace(',', '.')) : NaN;
+  const degrees = /^[+-]?\d+([.,]\d+)?(e[+-]\d+)?$/i.test(text) ? Number(text.replace(',', '.')) : NaN;
   return fits(degrees, axis) ? rounded(degrees) : null;
 }
 

@@ -22,7 +22,7 @@ function matching(places: Place[], typed: string): Place[] {
 
 function* readingsOf(typed: string): Generator<string> {
   yield typed;
-  yield inOtherLayout(typed);
+  if (foldForSearch(inOtherLayout(typed))) yield inOtherLayout(typed);
   yield* Object.values(searchCities(typed, 1)[0]?.name ?? {});
 }
 

@@ -7,7 +7,7 @@ const LONGEST_NAME_IN_WORDS = 4;
 const TOWN_MARK = /^(г|гор|город)$/;
 /** Beside one of these a town's name is that of a street, a district or a village. They are in folded form. */
 const OTHER_MARK_BEFORE =
-  /^(ул|улица|пр|т|просп|проспект|пер|переулок|бульвар|пл|площадь|мкр|микрораион|тц|бц|м|п|пос|поселок|с|село|д|дер|деревня)$/;
+  /^(ул|улица|пр|просп|проспект|пер|переулок|бульвар|пл|площадь|мкр|микрораион|тц|бц|м|п|пос|поселок|с|село|д|дер|деревня)$/;
 const OTHER_MARK_AFTER =
   /^(пр|просп|проспект|проезд|пер|переулок|бульвар|тракт|мкр|р|раион|округ|street|st|avenue|ave|road|rd)$/;
 
@@ -30,7 +30,8 @@ interface Mention {
 }
 
 function mentionsIn(part: string): Mention[] {
-  const words = foldForSearch(part)
+  // "пр-т" and "р-н" stay one word each.
+  const words = foldForSearch(part.replace(/(р)-(т|кт|н)(?![а-я])/gi, '$1'))
     .split(' ')
     .filter((word) => !/^\d/.test(word));
   return words.flatMap((_, start) => {

@@ -51,6 +51,7 @@ export function MapboxMap(props: MapViewProps): ReactElement {
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
+      attributionEnabled
       logoPosition={{ bottom, left: space.sm }}
       attributionPosition={{ bottom, right: space.sm }}
       onPress={({ geometry }) => onPress?.(fromPosition(geometry.coordinates))}
