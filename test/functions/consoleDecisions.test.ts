@@ -1,4 +1,4 @@
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 
 import { DAY } from '@/domain/time';
 
@@ -8,17 +8,17 @@ import { requestKeeper } from '../../functions/src/requests/personalData';
 import { makeAgent, storeRequest } from '../support/console';
 import { makeServer, tally, verdictOf } from './support/server';
 
-jest.mock('firebase-functions/logger');
-
 const EMAIL = 'maria@mail.example';
 const LINK = 'https://company.example/join/1';
-let olga, boris, call, sent;
+const mail = jest.fn(async (letter) => void sent.mail.push(letter));
+const { call, sent } = makeServer({ mail });
+let olga, boris;
 
 beforeAll(async () => {
   [olga, boris] = await Promise.all([makeAgent('Ольга Белова'), makeAgent('Борис Лапин')]);
 });
 beforeEach(() => {
-  ({ call, sent } = makeServer());
+  Object.assign(sent, { mail: [], sms: [] });
 });
 
 const decide = (agent, id, more = {}) => call('decideRequest', agent, { id, verdict: 'processed', ...more });
@@ -98,15 +98,16 @@ test('a retry after a lost reply sends nothing more, and a changed one is refuse
 
 test('a mail outage loses no decision, and two agents sending again give one mail', async () => {
   const { id } = await storeRequest({ email: EMAIL });
-  const down = makeServer({ mail: () => Promise.reject(new Error(`No route to ${EMAIL}`)) });
-  expect(await down.call('decideRequest', olga, { id, verdict: 'processed' })).toEqual({
+  const warn = jest.spyOn(logger, 'warn').mockImplementation();
+  mail.mockRejectedValueOnce(new Error(`No route to ${EMAIL}`));
+  expect(await decide(olga, id)).toEqual({
     delivery: 'failed',
   });
   expect(await findRequest(id)).toMatchObject({
     status: 'processed',
     delivery: { state: 'failed', attempt: 1 },
   });
-  const logged = JSON.stringify(jest.mocked(logger.warn).mock.calls);
+  const logged = JSON.stringify(warn.mock.calls);
   expect([logged.includes(id), logged.includes(EMAIL)]).toEqual([true, false]);
 
   await Promise.all([olga, boris].map((agent) => call('resendAnswer', agent, { id, afterAttempt: 1 })));
@@ -128,8 +129,8 @@ test('nothing is sent again once consent is withdrawn', async () => {
 
 test('a request erased while its mail is on the way stays erased', async () => {
   const { id } = await storeRequest({ email: EMAIL });
-  const slow = makeServer({ mail: async () => void (await requestAt(id).delete()) });
-  await slow.call('decideRequest', olga, { id, verdict: 'processed' });
+  mail.mockImplementationOnce(async () => void (await requestAt(id).delete()));
+  await decide(olga, id);
   expect(await findRequest(id)).toBeNull();
 });
 

@@ -31,7 +31,7 @@ export async function openConsole(
 export const searchQueue = ({ page }: Phone, typed: string) => page.getByRole('searchbox').fill(typed);
 
 /** Scrolls down a paged list, which draws its rows only as they come near, until the target is in view. */
-export async function scrollTo({ page }: Phone, target: Locator) {
+export async function scrollTo({ page }: Pick<Phone, 'page'>, target: Locator) {
   await page.mouse.move(100, 400);
   while (!(await target.count())) {
     await page.mouse.wheel(0, 600);

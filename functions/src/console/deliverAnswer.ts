@@ -1,5 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 
 import type { DeliveryReport } from '@/domain/console/contracts';
 import type { Delivery, QueuedRequest } from '@/domain/console/delivery';

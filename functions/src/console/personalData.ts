@@ -1,4 +1,4 @@
-import { changeEach, db } from '../common/firebase';
+import { changeEach, db, deleteEach } from '../common/firebase';
 import type { PersonalDataKeeper } from '../common/personalData';
 
 export const consoleKeeper: PersonalDataKeeper = {
@@ -6,4 +6,10 @@ export const consoleKeeper: PersonalDataKeeper = {
     changeEach(db().collection('supportActions').where('agentUid', '==', uid), (batch, { ref }) =>
       batch.update(ref, { agentUid: null }),
     ),
+  // A guest's consent is filed under a uid, and only its request ties it to the phone.
+  eraseByPhone: async (phone) => {
+    const requests = await db().collection('registrationRequests').where('phone', '==', phone).select().get();
+    for (const { id } of requests.docs)
+      await deleteEach(db().collection('consents').where('recordId', '==', id));
+  },
 };

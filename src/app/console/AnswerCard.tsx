@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { unbrokenPhone } from '@/components/accounts/unbrokenPhone';
 import { Card } from '@/components/Card';
 import { Facts } from '@/components/Facts';
 import { Quote } from '@/components/Quote';
 import type { RequestPeople } from '@/domain/console/contracts';
 import type { QueuedRequest } from '@/domain/console/delivery';
-import { formatPhone } from '@/domain/phone';
 import { useLocale } from '@/hooks/useLocale';
 import { formatMoment } from '@/utils/dates';
 
@@ -22,7 +22,7 @@ export function AnswerCard({ request, decision }: AnswerCardProps): ReactElement
   const locale = useLocale();
   const { note, link, delivery, submittedBy, phone, erasedAt } = request;
   const name = decision?.agent?.fullName ?? t('console.formerAgent');
-  const unsent = t(`console.decision.goes.${submittedBy ? 'app' : 'nowhere'}`, { to: formatPhone(phone) });
+  const unsent = t(`console.decision.goes.${submittedBy ? 'app' : 'nowhere'}`, { to: unbrokenPhone(phone) });
   return (
     <Card title={t('console.request.answer')}>
       <Facts

@@ -24,7 +24,7 @@ export function ConsentEvidenceCard({ request }: ConsentEvidenceCardProps): Reac
         facts={[
           [
             'shield-checkmark-outline',
-            t(consentAttested ? 'console.queue.consentAttested' : 'console.request.consentByApplicant'),
+            t(consentAttested ? 'console.request.consentBySponsor' : 'console.request.consentByApplicant'),
           ],
           ['time-outline', formatMoment(consentAt, locale)],
           ['document-text-outline', t(`console.request.consentText.${request.locale}`, { version })],

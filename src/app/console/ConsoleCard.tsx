@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,12 +8,14 @@ import { formatCount } from '@/domain/console/waiting';
 import { useIsAgent } from '@/hooks/console/useIsAgent';
 import { useGlance } from '@/hooks/useGlance';
 
+import { useOpen } from '../home/useOpen';
+
 const QUEUES = ['requests', 'chats', 'offices'] as const;
 
 /** An agent's way into the console. It reads the device's stores alone, so Home may show it. */
 export function ConsoleCard(): ReactElement | null {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigate = useOpen();
   const { waiting } = useGlance();
   if (!useIsAgent()) return null;
 

@@ -41,7 +41,6 @@ export function DecisionSheet({ title, readyNotes, children, ...options }: Decis
 
   return (
     <Sheet title={title} onClose={onClose}>
-      {children}
       {failure?.reason && TOO_LATE.includes(failure.reason) ? (
         <>
           <Notice tone="bad" title={failure.text} text={t('console.decision.tooLate')} />
@@ -49,6 +48,7 @@ export function DecisionSheet({ title, readyNotes, children, ...options }: Decis
         </>
       ) : (
         <>
+          {children}
           {needsLink && <LinkField label={t('console.decision.link')} {...form.field('link')} />}
           <TextField
             multiline

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { RequestFacts } from '@/components/console/RequestFacts';
@@ -32,28 +32,28 @@ export function QueueCard({ request, now, onDecide }: QueueCardProps): ReactElem
   const { id, kind, status, note, delivery, createdAt } = request;
   const name = request.applicantName || t('requests.mine.erased');
   const pending = status === 'pending';
+  const open = (): void => navigate('Request', { id });
   return (
-    <Card
-      title={name}
-      aside={pending ? <WaitPill waited={now - createdAt} /> : <SubmissionStatus status={status} />}
-    >
-      <Touchable
-        accessibilityHint={t('console.queue.open')}
-        onPress={() => navigate('Request', { id })}
-        style={styles.summary}
+    // A thumb may land anywhere on the card. A screen reader uses the summary's own button.
+    <Pressable accessible={false} tabIndex={-1} onPress={open}>
+      <Card
+        title={name}
+        aside={pending ? <WaitPill waited={now - createdAt} /> : <SubmissionStatus status={status} />}
       >
-        <View style={styles.facts}>
-          <Copy variant="label" color="brandText">
-            {t(`requests.kind.${kind}`)}
-          </Copy>
-          <RequestFacts request={request} locale={locale} />
-        </View>
-        <Icon name="chevron-forward" size={20} color="textSecondary" />
-      </Touchable>
-      {note ? <Quote caption={t('requests.mine.note')} text={note} /> : null}
-      {delivery && delivery.state !== 'sent' && <DeliveryNotice request={request} />}
-      {pending && <VerdictButtons accepting="processed" onChoose={onDecide} />}
-    </Card>
+        <Touchable accessibilityHint={t('console.queue.open')} onPress={open} style={styles.summary}>
+          <View style={styles.facts}>
+            <Copy variant="label" color="brandText">
+              {t(`requests.kind.${kind}`)}
+            </Copy>
+            <RequestFacts request={request} locale={locale} />
+          </View>
+          <Icon name="chevron-forward" size={20} color="textSecondary" />
+        </Touchable>
+        {note ? <Quote caption={t('requests.mine.note')} text={note} /> : null}
+        {delivery && delivery.state !== 'sent' && <DeliveryNotice request={request} />}
+        {pending && <VerdictButtons accepting="processed" onChoose={onDecide} />}
+      </Card>
+    </Pressable>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { unbrokenPhone } from '@/components/accounts/unbrokenPhone';
 import { Copy } from '@/components/Copy';
 import { Facts } from '@/components/Facts';
 import type { RequestVerdict } from '@/domain/console/contracts';
 import { channelFor, needsLink } from '@/domain/console/delivery';
-import { formatPhone } from '@/domain/phone';
 import type { RegistrationRequest } from '@/domain/requests/request';
 import { useRequestDecision } from '@/hooks/console/useRequestDecision';
 import { useLocale } from '@/hooks/useLocale';
@@ -20,6 +20,7 @@ export interface Deciding {
 
 interface RequestDecisionSheetProps extends Deciding {
   onClose: () => void;
+  onDecided?: () => void;
 }
 
 const READY_NOTES = {
@@ -28,7 +29,12 @@ const READY_NOTES = {
   rejected: ['unreachable', 'known', 'mistaken'],
 } as const;
 
-export function RequestDecisionSheet({ request, verdict, onClose }: RequestDecisionSheetProps): ReactElement {
+export function RequestDecisionSheet({
+  request,
+  verdict,
+  onClose,
+  onDecided,
+}: RequestDecisionSheetProps): ReactElement {
   const { t } = useTranslation();
   const { id, kind, applicantName, email, phone, locale, submittedBy } = request;
   const sameLanguage = useLocale() === locale;
@@ -46,13 +52,13 @@ export function RequestDecisionSheet({ request, verdict, onClose }: RequestDecis
       verdict={verdict}
       needsLink={withLink}
       readyNotes={readyNotes}
-      send={send}
+      send={(answer) => send(answer).then(onDecided)}
       onClose={onClose}
     >
       <Copy variant="strong">{applicantName}</Copy>
       <Facts
         facts={[
-          ['paper-plane-outline', t(`console.decision.goes.${way}`, { to: email ?? formatPhone(phone) })],
+          ['paper-plane-outline', t(`console.decision.goes.${way}`, { to: email ?? unbrokenPhone(phone) })],
           ['language-outline', !sameLanguage && t(`console.decision.language.${locale}`)],
         ]}
       />

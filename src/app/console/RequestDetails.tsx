@@ -23,7 +23,7 @@ interface RequestDetailsProps {
 
 export function RequestDetails({ request }: RequestDetailsProps): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const { navigate, goBack, isFocused } = useNavigation();
   const people = useRequestPeople(request);
   const [verdict, setVerdict] = useState<RequestVerdict | null>(null);
   const { status, phone, erasedAt } = request;
@@ -57,7 +57,12 @@ export function RequestDetails({ request }: RequestDetailsProps): ReactElement {
         </View>
       )}
       {verdict && (
-        <RequestDecisionSheet request={request} verdict={verdict} onClose={() => setVerdict(null)} />
+        <RequestDecisionSheet
+          request={request}
+          verdict={verdict}
+          onClose={() => setVerdict(null)}
+          onDecided={() => isFocused() && goBack()}
+        />
       )}
     </>
   );

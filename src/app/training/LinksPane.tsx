@@ -19,12 +19,15 @@ const PLACES = [
   { place: 'training', keys: TRAINING_KEYS },
 ] as const;
 
+/** With no scheme, and free to wrap after a slash. */
+const readable = (url: string): string => url.replace('https://', '').replaceAll('/', '/\u200b');
+
 export function LinksPane(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const link = useLinks();
   const shown = (key: LinkKey): string =>
-    key === 'tollFree' ? formatForDialing(link(key).value) : link(key).value.replace('https://', '');
+    key === 'tollFree' ? formatForDialing(link(key).value) : readable(link(key).value);
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Notice icon="flash-outline" text={t('training.links.intro')} />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,10 +5,12 @@ import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useProjects } from '@/hooks/training/useProjects';
 
+import { useOpen } from '../home/useOpen';
+
 /** The team's projects on Home. */
 export function ProjectCard(): ReactElement | null {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigate = useOpen();
   const projects = useProjects();
   if (projects.length === 0) return null;
   return (

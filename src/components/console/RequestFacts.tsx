@@ -32,7 +32,9 @@ export function RequestFacts({ request, locale }: RequestFactsProps): ReactEleme
         ['people-outline', sponsorPartnerId && t('requests.mine.sponsor', { id: sponsorPartnerId })],
         [
           'shield-checkmark-outline',
-          consentAttested ? t('console.queue.consentAttested') : t('console.queue.consentGiven', given),
+          consentAttested
+            ? t('console.queue.consentAttestedOn', given)
+            : t('console.queue.consentGiven', given),
         ],
       ]}
     />

@@ -1,4 +1,4 @@
-import { boolean, type InferType, lazy, object } from 'yup';
+import { boolean, type InferType, object } from 'yup';
 
 import {
   choiceField,
@@ -27,7 +27,7 @@ export const postSchema = postContentSchema.concat(postIdSchema);
 
 export const linkSchema = object({
   key: choiceField(LINK_KEYS),
-  value: lazy((_, { parent }) => (parent?.key === 'tollFree' ? phoneField() : httpsUrlField())),
+  value: httpsUrlField().when('key', ([key], url) => (key === 'tollFree' ? phoneField() : url)),
   label_ru: lineField(MAX_LABEL_LENGTH),
   label_en: lineField(MAX_LABEL_LENGTH),
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { unbrokenPhone } from '@/components/accounts/unbrokenPhone';
 import { showToast } from '@/components/Toasts';
 import { useAsk } from '@/contexts/QuestionContext';
 import { eraseByPhoneSchema } from '@/domain/console/contracts';
@@ -16,7 +17,7 @@ export function useErasureForm(knownPhone: string, onErased: () => void): Form<{
     initial: { phone: formatPhone(knownPhone) },
     schema: eraseByPhoneSchema,
     send: async (input: { phone: string }) => {
-      const phone = formatPhone(input.phone);
+      const phone = unbrokenPhone(input.phone);
       const agreed = await ask({
         title: t('console.erase.question.title', { phone }),
         text: t('console.erase.question.text'),

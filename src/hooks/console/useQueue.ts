@@ -9,6 +9,7 @@ import type { Paged } from '@/types/live';
 
 import { usePaged } from '../usePaged';
 import { useSettledText } from './useSettledText';
+import { noteWaiting } from './useWaiting';
 
 const SCREENFUL = 5;
 
@@ -42,6 +43,12 @@ export function useQueue(): Queue {
   useEffect(() => {
     if (short) loadMore();
   }, [short, paged.data]);
+
+  const whole = choice.shelf === 'pending' && !choice.kind && !search && !paged.hasMore;
+  const pending = whole ? found?.length : undefined;
+  useEffect(() => {
+    if (pending !== undefined) noteWaiting({ requests: pending });
+  }, [pending]);
 
   return {
     ...filter,

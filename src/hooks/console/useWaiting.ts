@@ -12,6 +12,14 @@ export function recountWaiting(): void {
   void queryClient.invalidateQueries({ queryKey });
 }
 
+/** A live list that holds a whole queue knows its length before the next count does. */
+export function noteWaiting(known: Partial<Waiting>): void {
+  const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
+  queryClient.setQueryData<Waiting>(queryKey, (waiting) => waiting && { ...waiting, ...known }, {
+    updatedAt,
+  });
+}
+
 /** Firestore cannot listen to a count, so it is asked for again every `interval` milliseconds. */
 export function useWaiting(interval: number): Waiting | undefined {
   const enabled = useIsAgent();

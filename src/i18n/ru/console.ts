@@ -25,7 +25,7 @@ export const supportConsole: Translated<typeof english.supportConsole> = {
     allKinds: 'Все виды',
     open: 'Открывает заявку',
     consentGiven: 'Согласие дано {{date}}, {{time}}',
-    consentAttested: 'Согласие подтвердил спонсор',
+    consentAttestedOn: 'Спонсор подтвердил согласие {{date}}, {{time}}',
     age: { now: 'только что', minutes: '{{amount}} мин', hours: '{{amount}} ч', days: '{{amount}} дн.' },
     clear: { title: 'Всё разобрано', text: 'Новые заявки появятся здесь сами, в порядке очереди.' },
     none: { title: 'Таких заявок нет', text: 'Выберите другой статус или вид.' },
@@ -93,6 +93,7 @@ export const supportConsole: Translated<typeof english.supportConsole> = {
     answer: 'Ответ',
     decidedBy: 'Автор решения — {{name}}',
     consent: 'Подтверждение согласия',
+    consentBySponsor: 'Спонсор подтвердил, что кандидат согласен',
     consentByApplicant: 'Отправитель отметил согласие в анкете',
     consentText: {
       ru: 'Версия текста {{version}}, на русском',

@@ -3,9 +3,9 @@ import type { Translated } from '../translated';
 
 export const training: Translated<typeof english.training> = {
   resources: {
-    video: { title: 'Видеоканал', hint: 'Уроки на русском и английском' },
-    photo: { title: 'Фотоаккаунт', hint: 'События и успехи команды' },
-    channel: { title: 'Закрытый канал', hint: 'Новые способы продвижения' },
+    video: { title: 'Видеоканал', hint: 'Уроки на двух языках' },
+    photo: { title: 'Фотоаккаунт', hint: 'Жизнь команды' },
+    channel: { title: 'Закрытый канал', hint: 'Идеи для продвижения' },
   },
   ask: 'Спросить поддержку',
   feed: {
