@@ -123,6 +123,7 @@ async function storeCandidates(): Promise<void> {
       email: null,
       country: 'RU',
       city: 'Казань',
+      sponsorPartnerId: null,
     };
     const envelope = {
       key,

@@ -163,7 +163,18 @@ describe('a person’s one sponsor', () => {
     });
   });
 
-  test('only the person removes the link, and can then join another', async () => {
+  test('a sponsor removes people from their own first line alone', async () => {
+    const id = await makeTie(leader, { phone: person.phone, status: 'joined', uid: person.uid });
+    await call('removeFromFirstLine', await makeAccount({ role: 'support', partnerId: leader.partnerId }), {
+      id,
+    });
+    expect(await everything()).toHaveLength(2);
+    await call('removeFromFirstLine', leader, { id });
+    await call('removeFromFirstLine', leader, { id });
+    expect(await everything()).toEqual([]);
+  });
+
+  test('a person removes their own link alone, and can then join another', async () => {
     const id = await makeTie(leader, { phone: person.phone, status: 'joined', uid: person.uid });
     const other = await makeAccount();
     const { code } = await makeInvitation(other);

@@ -55,6 +55,9 @@ tour('team', async ({ open, shoot, locale }) => {
   await makeTie(leader, { name: 'Мария Соколова', status: 'pending', ...invited });
   await expect(page.getByRole('switch', { name: `${t('team.firstLine.count.pending')}: 1` })).toBeVisible();
   await shoot(phone, 'line');
+  await button('Гульнара').click();
+  await shoot(phone, 'line-person');
+  await button(t('common.close')).click();
   await page.getByRole('switch').last().click();
   await page.getByRole('searchbox').fill('Зоя');
   await expect(text(t('common.nothingFound'))).toBeVisible();

@@ -5,15 +5,8 @@ export async function openTeam({ tab, t }: Phone, pane?: 'invite' | 'firstLine' 
   if (pane) await tab(t(`team.tabs.${pane}`)).click();
 }
 
-/** An invitation by its code, or a person by their name. */
+/** An invitation by its code, or a sponsor by the caption above their name. */
 export const cardOf = ({ page }: Phone, name: string) => page.getByRole('group', { name, exact: true });
-
-export const answerDialog = ({ page }: Phone, name: string) =>
-  page
-    .getByRole('alertdialog')
-    .or(page.getByRole('dialog'))
-    .getByRole('button', { name, exact: true })
-    .click();
 
 /** Closes the share sheet, and gives the link and the code that were in it. */
 export async function takeSharedLink({ page }: Phone) {

@@ -36,7 +36,7 @@ export function expiredPage(view: View, path: string): Reply {
   return deadEnd(
     view,
     page,
-    sign('clock', 'quiet'),
+    sign('clock', 'brand'),
     t('team.invitation.expiredText'),
     t('team.invitation.registerAnyway'),
   );

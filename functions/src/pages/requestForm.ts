@@ -78,7 +78,7 @@ export function requestForm(view: View, { path, asksSponsor, failure }: RequestF
   const input = (name: keyof Applicant, attributes: Markup, hint?: string): Markup =>
     field(name, (naming) => html`<input ${naming} ${attributes} value="${typedIn(view, name)}" />`, hint);
 
-  return html`<form id="request" class="card" method="post" action="${href(path)}">
+  return html`<form id="request" class="card" method="post" action="${href(path)}#request">
     <h2>${t('requests.choice.register.title')}</h2>
     ${failure && html`<p class="refused" role="alert"><b>${failure.title}</b> ${failure.text}</p>`}
     <input type="hidden" name="key" value="${key}" />

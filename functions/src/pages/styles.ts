@@ -15,9 +15,10 @@ export const styles = html`<style>
     background: ${colors.page};
     color: ${colors.text};
     font:
-      1rem/1.4 system-ui,
-      -apple-system,
+      1rem/1.4 -apple-system,
+      'Segoe UI',
       Roboto,
+      system-ui,
       sans-serif;
     overflow-wrap: anywhere;
   }
@@ -208,13 +209,16 @@ export const styles = html`<style>
     gap: 12px;
     padding: 0;
   }
-  li {
+  ul {
+    padding-left: 20px;
+  }
+  ol li {
     display: flex;
     align-items: center;
     gap: 12px;
     counter-increment: step;
   }
-  li::before {
+  ol li::before {
     content: counter(step);
     flex: none;
     width: 28px;

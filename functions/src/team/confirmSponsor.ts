@@ -1,5 +1,5 @@
 import type { RefusalReason } from '@/domain/refusals';
-import { sponsorshipIdSchema } from '@/domain/team/contracts';
+import { tieIdSchema } from '@/domain/team/contracts';
 
 import { type Callable, callable } from '../common/callable';
 import { db } from '../common/firebase';
@@ -10,7 +10,7 @@ export const confirmSponsor = (): Callable<'confirmSponsor'> =>
   callable({
     name: 'confirmSponsor',
     access: 'partner',
-    schema: sponsorshipIdSchema,
+    schema: tieIdSchema,
     handle: async ({ id }, { user }) => {
       const refused = await db().runTransaction<RefusalReason | null>(async (transaction) => {
         const sponsorships = await readSponsorships(user.phone, transaction);

@@ -12,6 +12,7 @@ import { leaveSponsor } from './leaveSponsor';
 import { openInvitation } from './openInvitation';
 import { redeemInvitation } from './redeemInvitation';
 import { registerToFirstLine } from './registerToFirstLine';
+import { removeFromFirstLine } from './removeFromFirstLine';
 
 export function teamFunctions(dependencies: Dependencies): FunctionsFor<TeamCallables> {
   return {
@@ -20,6 +21,7 @@ export function teamFunctions(dependencies: Dependencies): FunctionsFor<TeamCall
     redeemInvitation: redeemInvitation(dependencies),
     joinFirstLine: joinFirstLine(),
     registerToFirstLine: registerToFirstLine(dependencies),
+    removeFromFirstLine: removeFromFirstLine(),
     confirmSponsor: confirmSponsor(),
     leaveSponsor: leaveSponsor(),
     pages: servePages(dependencies),

@@ -1,4 +1,4 @@
-import { sponsorshipIdSchema } from '@/domain/team/contracts';
+import { tieIdSchema } from '@/domain/team/contracts';
 
 import { type Callable, callable } from '../common/callable';
 import { db } from '../common/firebase';
@@ -9,7 +9,7 @@ export const leaveSponsor = (): Callable<'leaveSponsor'> =>
   callable({
     name: 'leaveSponsor',
     access: 'partner',
-    schema: sponsorshipIdSchema,
+    schema: tieIdSchema,
     handle: ({ id }, { user }) =>
       db().runTransaction(async (transaction) => {
         const sponsorships = await readSponsorships(user.phone, transaction);

@@ -46,7 +46,7 @@ export function storeSponsoredRequest(
   const store = (): Promise<Receipt> =>
     storeRequest(team, {
       kind: invitation ? 'register' : 'firstLine',
-      input: { ...input, sponsorPartnerId: null },
+      input,
       caller,
       sponsor: { ...sponsor, invitationId: invitation?.code ?? null },
       conditions: invitation ? [spendsUse(invitation.code), listed] : [listed],

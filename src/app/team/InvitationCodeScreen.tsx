@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { StatePanel } from '@/components/StatePanel';
+import { Intro } from '@/components/accounts/Intro';
 import { TextField } from '@/components/TextField';
 import { readCode } from '@/domain/team/invitationCode';
 
@@ -21,9 +20,7 @@ export function InvitationCodeScreen({ navigation }: ScreenProps<'InvitationCode
   };
   return (
     <Screen title={t('team.code.title')} layout="form">
-      <View>
-        <StatePanel icon="ticket-outline" title={t('team.code.heading')} text={t('team.code.text')} />
-      </View>
+      <Intro icon="ticket-outline" title={t('team.code.heading')} text={t('team.code.text')} />
       <TextField
         label={t('team.code.label')}
         hint={t('team.code.hint')}

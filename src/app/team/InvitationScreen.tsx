@@ -28,7 +28,6 @@ export function InvitationScreen({ navigation, route }: ScreenProps<'Invitation'
         {opening.expired ? (
           <StatePanel
             icon="time-outline"
-            tone="quiet"
             title={t('refusals.invitationExpired')}
             text={t('team.invitation.expiredText')}
           >

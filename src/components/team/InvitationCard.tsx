@@ -58,7 +58,7 @@ export function InvitationCard(props: InvitationCardProps): ReactElement {
               >
                 {label ?? code}
               </Copy>
-              <Icon name="pencil-outline" size={14} color="textSecondary" />
+              <Icon name="create-outline" size={16} color="textSecondary" />
             </View>
             {label ? (
               <Copy variant="caption" color="textSecondary" style={styles.code}>

@@ -11,19 +11,21 @@ import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { Copy } from '../Copy';
 import { StatusPill } from '../StatusPill';
+import { Touchable } from '../Touchable';
 import { STAGE_TONES } from './stageTones';
 
 interface PersonCardProps {
   person: FirstLinePerson;
   locale: Locale;
+  onPress: () => void;
 }
 
-export function PersonCard({ person, locale }: PersonCardProps): ReactElement {
+export function PersonCard({ person, locale, onPress }: PersonCardProps): ReactElement {
   const { name, status, via, invitationName, updatedAt } = person;
   const { t } = useTranslation();
   return (
     <Card flush>
-      <View role="group" aria-label={name} style={styles.row}>
+      <Touchable onPress={() => onPress()} style={styles.row}>
         <Avatar name={name} />
         <View style={styles.texts}>
           <Copy variant="strong">{name}</Copy>
@@ -37,7 +39,7 @@ export function PersonCard({ person, locale }: PersonCardProps): ReactElement {
             </Copy>
           </View>
         </View>
-      </View>
+      </Touchable>
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { type InferType, number, type NumberSchema, object } from 'yup';
+import { type InferType, number, type NumberSchema, object, string } from 'yup';
 
 import { idField, lineField, optional } from '../fields';
 import { applicantSchema } from '../requests/contracts';
@@ -16,10 +16,16 @@ export const invitationOptionsSchema = invitationLabelSchema.shape({
 });
 export const createInvitationSchema = invitationOptionsSchema.shape({ key: idField() });
 export const invitationCodeSchema = object({ code: lineField(LONGEST_LINK_CODE) });
-/** Whatever sponsor ID the client sends is dropped unread. */
-export const sponsoredRequestSchema = applicantSchema.omit(['sponsorPartnerId']).concat(envelopeSchema);
+/** The server sets the sponsor, so an ID that a client sends, or a draft still holds, is dropped unread. */
+export const sponsoredApplicantSchema = applicantSchema.shape({
+  sponsorPartnerId: string()
+    .nullable()
+    .default(null)
+    .transform(() => null),
+});
+export const sponsoredRequestSchema = sponsoredApplicantSchema.concat(envelopeSchema);
 export const redeemInvitationSchema = sponsoredRequestSchema.concat(invitationCodeSchema);
-export const sponsorshipIdSchema = object({ id: idField() });
+export const tieIdSchema = object({ id: idField() });
 
 export type InvitationOptions = InferType<typeof invitationOptionsSchema>;
 export type SponsoredRequest = InferType<typeof sponsoredRequestSchema>;
@@ -33,6 +39,7 @@ export interface TeamCallables {
   redeemInvitation: { input: InferType<typeof redeemInvitationSchema>; output: Receipt };
   joinFirstLine: { input: { code: string }; output: null };
   registerToFirstLine: { input: SponsoredRequest; output: Receipt };
+  removeFromFirstLine: { input: { id: string }; output: null };
   confirmSponsor: { input: { id: string }; output: null };
   leaveSponsor: { input: { id: string }; output: null };
 }

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/Toasts';
@@ -12,7 +13,10 @@ function useSponsorReminder(): void {
   const { t } = useTranslation();
   const named = Boolean(useSession().user?.fullName);
   const due = useSponsor().offers.length > 0 && named;
-  const remind = useEffectEvent(() => showToast(t('team.sponsor.reminder'), 'info'));
+  const navigation = use(NavigationContainerRefContext);
+  const remind = useEffectEvent(() => {
+    if (navigation?.getCurrentRoute()?.name !== 'Team') showToast(t('team.sponsor.reminder'), 'info');
+  });
   useEffect(() => {
     if (due) remind();
   }, [due]);

@@ -14,7 +14,7 @@ export const team = {
   },
   noId: {
     text: 'Support needs it to register people with you as their sponsor.',
-    links: 'Invitation links work only while your profile has it.',
+    links: 'Your invitation links need it to work.',
     action: 'Open Profile',
   },
   invite: {
@@ -95,6 +95,20 @@ export const team = {
     search: 'Search by name',
     count: { pending: 'Pending', registered: 'Registered', joined: 'In the app' },
     status: { pending: 'Pending', registered: 'Registered', joined: 'In the app', rejected: 'Rejected' },
+    meaning: {
+      pending: 'Support is working on the request. The status changes here as soon as it is decided.',
+      registered:
+        'To add this person to your chats, ask them to sign in to Zveno with the phone from their request and confirm you as their sponsor.',
+      joined: 'This person has confirmed you as their sponsor. You can add them to business chats.',
+      rejected: 'Support could not register this person. A new request can be sent at any time.',
+    },
+    remove: 'Remove from first line',
+    removeQuestion: {
+      title: 'Remove from your first line?',
+      text: '{{name}} will no longer be in this list. Their registration with the company and your chats stay as they are.',
+      action: 'Remove',
+    },
+    removed: 'Removed from your first line',
     via: {
       sponsorForm: 'Added by you',
       invitedRequest: 'By invitation “{{name}}”',
@@ -141,19 +155,11 @@ export const team = {
       title: 'How to delete your data',
       inApp: {
         title: 'In the app',
-        body: 'Sign in, open Profile and press “Delete account”. If you have no account, open Profile, then Consent, and press “Withdraw consent”.',
+        body: 'Open Profile and press “{{entry}}”. If you have an account, sign in first.',
       },
       byMail: {
         title: 'Without the app',
         body: 'Write to {{operatorEmail}} and give the phone number that you used. {{operatorName}} then erases what is held under it.',
-      },
-      what: {
-        title: 'What is deleted',
-        body: 'Your profile, your requests, your support chat and your messages, your invitations and first line, and your place in your sponsor’s first line.',
-      },
-      kept: {
-        title: 'What stays',
-        body: 'Requests that you made for other people are deleted {{period}} after they are decided. Offices already on the map stay, with nothing about you. Your registration with the company is held by the company: ask it to delete that.',
       },
     },
   },
