@@ -34,7 +34,7 @@ export function SupportThreadScreen({ navigation, route }: ScreenProps<'SupportT
   const gone = (
     <StatePanel
       icon="chatbubbles-outline"
-      tone="quiet"
+
       title={t('chat.inbox.gone.title')}
       text={t('chat.inbox.gone.text')}
     >

@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   unread: { backgroundColor: colors.brandWash },
   texts: { flex: 1, gap: space.xs },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-  wide: { flex: 1 },
+  wide: { flex: 1, minWidth: 0 },
   time: { paddingTop: space.xs },
 });

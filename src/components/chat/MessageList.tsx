@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
 
@@ -15,30 +15,43 @@ interface MessageListProps {
   onOldestReached: () => void;
 }
 
-const FROM_BOTTOM = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-};
-
-function isScreenAwayFromEnd({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent): boolean {
-  return contentSize.height - contentOffset.y > 2 * layoutMeasurement.height;
-}
+const FROM_BOTTOM = { startRenderingFromBottom: true };
+const NEAR_END = 80;
 
 /** Opens at the newest message and follows new ones, unless the reader has scrolled back. */
 export function MessageList({ lines, renderLine, onOldestReached }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<Line>>(null);
   const [away, setAway] = useState(false);
+  const scroll = useRef({ offset: 0, following: true });
+
+  // Only scrolling back ends the following. The keyboard or a long message moves the end away too.
+  const track = ({
+    contentSize,
+    contentOffset: { y: offset },
+    layoutMeasurement: { height },
+  }: NativeScrollEvent): void => {
+    const toEnd = contentSize.height - height - offset;
+    const before = scroll.current;
+    scroll.current = { offset, following: toEnd < NEAR_END || (before.following && offset >= before.offset) };
+    setAway(toEnd > height);
+  };
+  const follow = (): void => {
+    if (scroll.current.following) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  };
+  const jumpToNewest = useCallback(() => {
+    scroll.current.following = true;
+    list.current?.scrollToEnd({ animated: false });
+  }, []);
 
   const newest = lines.at(-1);
   const justWritten = newest?.mark === 'sending' && newest.id;
   useEffect(() => {
-    if (justWritten) list.current?.scrollToEnd({ animated: false });
-  }, [justWritten]);
+    if (justWritten && !scroll.current.following) jumpToNewest();
+  }, [jumpToNewest, justWritten]);
 
   return (
-    <View style={styles.frame}>
+    <View onLayout={follow} style={styles.frame}>
       <FlashList
         ref={list}
         data={lines}
@@ -46,7 +59,8 @@ export function MessageList({ lines, renderLine, onOldestReached }: MessageListP
         renderItem={renderLine}
         maintainVisibleContentPosition={FROM_BOTTOM}
         onStartReached={onOldestReached}
-        onScroll={({ nativeEvent }) => setAway(isScreenAwayFromEnd(nativeEvent))}
+        onScroll={({ nativeEvent }) => track(nativeEvent)}
+        onContentSizeChange={follow}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
@@ -54,7 +68,7 @@ export function MessageList({ lines, renderLine, onOldestReached }: MessageListP
         <IconButton
           icon="chevron-down"
           label={t('chat.toNewest')}
-          onPress={() => list.current?.scrollToEnd()}
+          onPress={jumpToNewest}
           style={styles.toNewest}
         />
       )}

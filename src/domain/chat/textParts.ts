@@ -7,12 +7,14 @@ export interface TextPart {
 }
 
 const OPENABLE = /^(https?|mailto):/i;
+/** linkifyjs would take these for part of the address that they follow. */
+const TYPOGRAPHY = /[«»„“”…]/g;
 
 /** Cuts a message at its web and mail addresses. Joined again, the parts are the message. */
 export function textParts(text: string): TextPart[] {
   const parts: TextPart[] = [];
   let position = 0;
-  for (const { start, end, href } of find(text, { defaultProtocol: 'https' })) {
+  for (const { start, end, href } of find(text.replace(TYPOGRAPHY, ' '), { defaultProtocol: 'https' })) {
     if (!OPENABLE.test(href)) continue;
     parts.push({ text: text.slice(position, start), url: null }, { text: text.slice(start, end), url: href });
     position = end;

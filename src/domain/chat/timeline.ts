@@ -63,8 +63,9 @@ export function timeline({ reader, stored, delivered, unsent, seenUntil, unread 
   for (const message of unsent) add(message, message.state === 'failed' ? 'failed' : 'sending');
 
   const ordered = [...entries.values()];
+  const unanswered = ordered.slice(ordered.findLastIndex(({ mark }) => mark) + 1);
   const firstUnread =
-    unread && ordered.find(({ mark, sentAt }) => !mark && sentAt > unread.after && sentAt < unread.before);
+    unread && unanswered.find(({ mark, sentAt }) => !mark && sentAt > unread.after && sentAt < unread.before);
   return ordered.map((entry, index) => {
     const before = ordered[index - 1];
     const startsDay = !before || !isSameDay(before.sentAt, entry.sentAt);

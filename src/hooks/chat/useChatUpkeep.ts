@@ -6,16 +6,17 @@ import { OWN_THREAD } from '@/domain/chat/chat';
 import { startCourier } from '@/domain/chat/courier';
 import type { Outgoing } from '@/domain/chat/outbox';
 import { deliver } from '@/services/chat/deliver';
+import { isChatOpen } from '@/services/chat/openChats';
 import { glanceStore } from '@/stores/glance';
 import { onReconnect } from '@/stores/network';
 import { outboxStore } from '@/stores/outbox';
 
 import { useThread } from './useThread';
 
-const countFailed = (messages: Outgoing[]): number =>
-  messages.filter(({ state }) => state === 'failed').length;
+const countUnseenFailures = (messages: Outgoing[]): number =>
+  messages.filter(({ state, address }) => state === 'failed' && !isChatOpen(address)).length;
 
-/** Drains the outbox, tells of a failed message on any screen, and keeps the badge on the Home tile. */
+/** Drains the outbox, tells of a message that fails out of sight, and keeps the badge on the Home tile. */
 export function useChatUpkeep(): void {
   const { t } = useTranslation();
   useEffect(() => {
@@ -30,7 +31,7 @@ export function useChatUpkeep(): void {
   useEffect(
     () =>
       outboxStore.subscribe((now, before) => {
-        if (countFailed(now.messages) > countFailed(before.messages))
+        if (countUnseenFailures(now.messages) > countUnseenFailures(before.messages))
           showToast(t('chat.failedToast'), 'error');
       }),
     [t],

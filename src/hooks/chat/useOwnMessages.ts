@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { Message } from '@/domain/chat/chat';
 import type { Outgoing } from '@/domain/chat/outbox';
-import { onDelivered } from '@/services/chat/deliver';
+import { onDelivered } from '@/services/chat/openChats';
 import { dropMessages, outboxStore } from '@/stores/outbox';
 
 const isAmong = (stored: Message[] | undefined, { clientId }: Outgoing): boolean =>
@@ -22,10 +22,7 @@ export function useOwnMessages(
 
   const [delivered, setDelivered] = useState<Outgoing[]>([]);
   useEffect(
-    () =>
-      onDelivered((message) => {
-        if (message.address === address) setDelivered((earlier) => [...earlier, message]);
-      }),
+    () => onDelivered(address, (message) => setDelivered((earlier) => [...earlier, message])),
     [address],
   );
   const awaited = delivered.filter((message) => !isAmong(stored, message));

@@ -12,14 +12,7 @@ import { sendLoggedConsents } from '../consent';
 import { documentAt, writeNow } from '../documents';
 import { ensureSession } from '../session';
 import { messagesPath } from './messages';
-
-const listeners = new Set<(message: Outgoing) => void>();
-
-/** Tells of each message that the server has confirmed, just before it leaves the outbox. */
-export function onDelivered(listener: (message: Outgoing) => void): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
+import { announceDelivery } from './openChats';
 
 function insistOn(wanted: () => boolean): void {
   if (!wanted()) throw new Error('The message is no longer waiting to be sent');
@@ -72,5 +65,5 @@ export const deliver: Deliver = async (message, wanted) => {
     // A refusal to the guest does not bind the account that they have just signed in to.
     throw backend().auth.currentUser?.uid === uid ? error : new Error('The session changed on the way');
   });
-  for (const listener of listeners) listener(message);
+  announceDelivery(message);
 };
