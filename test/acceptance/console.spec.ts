@@ -70,13 +70,16 @@ test('the slower of two agents learns who decided first', async ({ openPhone }) 
     }),
   );
   await boris.button('Mark processed').click();
+  await olga.text(applicantName).click();
+  await expect(olga.text('A guest, from the app')).toBeVisible();
   await olga.button('Reject').click();
   await olga.field('Reason').fill('Already a partner');
   await inSheet(olga, 'Close').click();
   await olga.button('Reject').click();
   await expect(olga.field('Reason')).toHaveValue('Already a partner');
   await inSheet(olga, 'Reject').click();
-  await expect(olga.page.getByRole('dialog')).toBeHidden();
+  await expect(olga.page.getByRole('searchbox')).toBeVisible();
+  await expect(cards(olga)).toHaveText([/Rejected/]);
 
   await inSheet(boris, 'Mark processed').click();
   await expect(boris.text('Already rejected by Ольга Белова')).toBeVisible();
@@ -148,6 +151,23 @@ test('a request shows its people and history, is sent again, and is erased on de
   await button('Erase for good').click();
   await expect(text('Nothing found')).toBeVisible();
   expect([await findRequest(request.id), await findRequest(earlier.id)]).toEqual([null, null]);
+});
+
+test('an answer that did not arrive is listed until it is told by phone', async ({ openPhone }) => {
+  const { applicantName: name } = await storeRequest({
+    applicantName: freshSurname(),
+    email: freshEmail(),
+    status: 'processed',
+    answer: 'failed',
+    hoursAgo: 500,
+  });
+  const agent = await openPhone({ account: await makeAgent() });
+  const card = agent.page.getByRole('group', { name });
+  await openConsole(agent);
+  await agent.page.getByRole('radio', { name: /^Not delivered \d/ }).click();
+  await card.getByRole('button', { name: 'Told by phone' }).click();
+  await agent.button('Yes, they know').click();
+  await expect(card).toBeHidden();
 });
 
 test('an open console closes when the role is revoked', async ({ openPhone }) => {

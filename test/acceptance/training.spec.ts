@@ -74,6 +74,13 @@ test('a link is tried before it is saved, and reaches an open app', async ({ ope
   const [agent, guest] = await Promise.all([openPhone({ account: await makeAgent() }), openPhone()]);
   await guest.tab('Training').click();
   await openConsole(agent, 'links');
+  await agent.button('Finance').click();
+  await agent.field('Address').fill('company.example/products');
+  await agent.button('Try the link').click();
+  await expect(agent.page.locator('iframe')).toHaveAttribute('src', /company\.example\/products$/);
+  await agent.button('Close').click();
+  await agent.button(/^Back$/).click();
+
   await agent.button('photo.example').click();
   await agent.field('Address').fill('http://photo.example/winter');
   await agent.button('Save').click();

@@ -115,6 +115,16 @@ test('a mail outage loses no decision, and two agents sending again give one mai
   expect(await findRequest(id)).toMatchObject({ delivery: { state: 'sent', attempt: 2 } });
 });
 
+test.each([
+  ['failed', 'told'],
+  ['sending', 'told'],
+  ['sent', 'sent'],
+] as const)('a %s answer that is told by phone becomes %s', async (answer, state) => {
+  const { id } = await storeRequest({ email: EMAIL, status: 'processed', answer });
+  await call('markAnswerTold', olga, { id });
+  expect(await findRequest(id)).toMatchObject({ delivery: { state } });
+});
+
 test('nothing is sent again once consent is withdrawn', async () => {
   const { id } = await storeRequest({
     email: EMAIL,

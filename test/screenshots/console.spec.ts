@@ -14,7 +14,7 @@ tour('console', async ({ open, shoot }) => {
     sponsorUid: uid,
     sponsorPartnerId: partnerId,
     consentAttested: true,
-    email: 'konstantin.preobrazhensky@mail.example',
+    email: 'preobrazhensky@mail.example',
   });
   await storeRequest({
     applicantName: request.applicantName,

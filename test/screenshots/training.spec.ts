@@ -15,10 +15,20 @@ tour('training', async ({ open, shoot, locale }) => {
   await pinned.evaluate((post) => post.scrollIntoView());
   await shoot(guest, '03-feed');
   await scrollTo(guest, guest.button(t('common.signIn')));
+  await guest.button(t('common.signIn')).hover();
   await shoot(guest, '04-guest-end');
   await guest.tab(t('common.tabs.Home')).click();
   await guest.button('Марафон').click();
   await shoot(guest, '05-project');
+
+  const noNews = JSON.stringify({ version: 1, state: { feed: { posts: [], hasOlder: false } } });
+  const early = await open({
+    offline: true,
+    prepare: (fresh) => fresh.addInitScript((kept) => localStorage.setItem('zveno.news', kept), noNews),
+  });
+  await early.tab(t('common.tabs.Training')).click();
+  await early.text(t('training.feed.empty.text')).scrollIntoViewIfNeeded();
+  await shoot(early, '05-no-news');
 
   const agent = await open({ account: await makeAgent() });
   const { page, button, field, tab } = agent;

@@ -38,7 +38,8 @@ export async function deliverAnswer(dependencies: Dependencies, id: string): Pro
   const state = await send(dependencies, request);
   await db().runTransaction(async (transaction) => {
     const latest = entityOf<QueuedRequest>(await transaction.get(requestAt(id)));
-    if (latest?.delivery?.attempt === attempt) transaction.update(requestAt(id), { 'delivery.state': state });
+    const stillOurs = latest?.delivery?.attempt === attempt && latest.delivery.state === 'sending';
+    if (stillOurs) transaction.update(requestAt(id), { 'delivery.state': state });
   });
   return { delivery: state };
 }

@@ -13,7 +13,7 @@ import { Quote } from '@/components/Quote';
 import { SubmissionStatus } from '@/components/registration/SubmissionStatus';
 import { Touchable } from '@/components/Touchable';
 import type { RequestVerdict } from '@/domain/console/contracts';
-import type { QueuedRequest } from '@/domain/console/delivery';
+import { type QueuedRequest, UNDELIVERED } from '@/domain/console/delivery';
 import { useLocale } from '@/hooks/useLocale';
 import { space } from '@/styles/theme';
 
@@ -50,7 +50,7 @@ export function QueueCard({ request, now, onDecide }: QueueCardProps): ReactElem
           <Icon name="chevron-forward" size={20} color="textSecondary" />
         </Touchable>
         {note ? <Quote caption={t('requests.mine.note')} text={note} /> : null}
-        {delivery && delivery.state !== 'sent' && <DeliveryNotice request={request} />}
+        {delivery && UNDELIVERED.includes(delivery.state) && <DeliveryNotice request={request} />}
         {pending && <VerdictButtons accepting="processed" onChoose={onDecide} />}
       </Card>
     </Pressable>

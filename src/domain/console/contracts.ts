@@ -40,6 +40,7 @@ export interface DeliveryReport {
 export interface ConsoleCallables {
   decideRequest: { input: InferType<typeof decideRequestSchema>; output: DeliveryReport };
   resendAnswer: { input: InferType<typeof resendAnswerSchema>; output: DeliveryReport };
+  markAnswerTold: { input: InferType<typeof requestIdSchema>; output: null };
   describeRequest: { input: InferType<typeof requestIdSchema>; output: RequestPeople };
   eraseByPhone: { input: InferType<typeof eraseByPhoneSchema>; output: null };
 }

@@ -4,7 +4,8 @@ import type { Verdict } from './decision';
 /** How support's answer travels to the applicant. A crash in mid-send leaves it `sending`. */
 export interface Delivery {
   channel: 'mail' | 'sms';
-  state: 'sending' | 'sent' | 'failed';
+  /** `told`: it never arrived, and an agent passed the answer on by phone. */
+  state: 'sending' | 'sent' | 'failed' | 'told';
   attempt: number;
   at: number;
 }

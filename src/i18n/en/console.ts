@@ -103,6 +103,12 @@ export const supportConsole = {
   delivery: {
     mail: { sending: 'The mail is not confirmed yet', sent: 'Mail sent', failed: 'The mail was not sent' },
     sms: { sending: 'The SMS is not confirmed yet', sent: 'SMS sent', failed: 'The SMS was not sent' },
+    told: 'Told by phone',
+    toldQuestion: {
+      title: 'Does the applicant know the answer?',
+      text: 'The request will leave “Not delivered”.',
+      action: 'Yes, they know',
+    },
     again: 'Send again',
     sent: 'The answer is on its way',
     failed: 'It was not sent this time either. Try later, or call the applicant.',

@@ -112,6 +112,12 @@ export const supportConsole: Translated<typeof english.supportConsole> = {
       sent: 'СМС отправлено',
       failed: 'СМС не отправлено',
     },
+    told: 'Сообщили по телефону',
+    toldQuestion: {
+      title: 'Кандидат уже знает ответ?',
+      text: 'Заявка исчезнет из списка «Ответ не ушёл».',
+      action: 'Да, знает',
+    },
     again: 'Отправить ещё раз',
     sent: 'Ответ отправлен',
     failed: 'Снова не удалось отправить. Попробуйте позже или позвоните кандидату.',
