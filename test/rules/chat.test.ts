@@ -11,7 +11,7 @@ import {
 } from 'firebase/firestore';
 
 import { MAX_TITLE_LENGTH } from '@/domain/businessChats/contracts';
-import { MAX_MESSAGE_LENGTH } from '@/domain/chat/chat';
+import { markersPath, MAX_MESSAGE_LENGTH } from '@/domain/chat/chat';
 import { CONSENT_VERSION } from '@/domain/consent/consent';
 
 import { type Actor, allowed, as, describeMatrix, given } from './support/matrix';
@@ -91,7 +91,7 @@ for (const [path, readers] of [
 ] as const) {
   const [owner] = readers;
   describeMatrix(`a read marker in ${path}`, {
-    path: `${path}/readMarkers/${owner}`,
+    path: `${markersPath(path.replace('chats/', ''))}/${owner}`,
     data: marker(owner),
     beside,
     update: marker(owner, 2000),
@@ -136,7 +136,7 @@ test('an erased thread takes nothing from support, and others cannot tell that i
   expect(await writes('support', `${THREAD}/messages/one`, message('support', { fromSupport: true }))).toBe(
     false,
   );
-  expect(await writes('support', `${THREAD}/readMarkers/support`, marker('support'))).toBe(false);
+  expect(await writes('support', `${THREAD}/threadMarkers/support`, marker('support'))).toBe(false);
   expect(await allowed(getDoc(doc(as('guest'), THREAD)))).toBe(true);
   expect(await allowed(getDoc(doc(as('partner'), THREAD)))).toBe(false);
 });

@@ -21,7 +21,9 @@ export const storedChat = async (chatId: string) => entityOf<AnyChat>(await chat
 /** Every path and field that the chats hold, as one text to search. */
 export async function everythingInChats() {
   const groups = await Promise.all(
-    ['chats', 'messages', 'readMarkers', 'savedReplies'].map((name) => db().collectionGroup(name).get()),
+    ['chats', 'messages', 'readMarkers', 'threadMarkers', 'savedReplies'].map((name) =>
+      db().collectionGroup(name).get(),
+    ),
   );
   return JSON.stringify(groups.flatMap(({ docs }) => docs.map((found) => [found.ref.path, found.data()])));
 }

@@ -5,14 +5,14 @@ import type {
   QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 
-import { previewOf } from '@/domain/chat/chat';
+import { markersPath, messagesPath, previewOf } from '@/domain/chat/chat';
 
 import { db, deleteEach } from '../common/firebase';
 
 export const chats = (): CollectionReference => db().collection('chats');
 export const chatAt = (chatId: string): DocumentReference => chats().doc(chatId);
-export const messagesOf = (chatId: string): CollectionReference => chatAt(chatId).collection('messages');
-export const markersOf = (chatId: string): CollectionReference => chatAt(chatId).collection('readMarkers');
+export const messagesOf = (chatId: string): CollectionReference => db().collection(messagesPath(chatId));
+export const markersOf = (chatId: string): CollectionReference => db().collection(markersPath(chatId));
 export const savedReplies = (): CollectionReference => db().collection('savedReplies');
 
 export async function newestOf(messages: Query): Promise<QueryDocumentSnapshot | undefined> {

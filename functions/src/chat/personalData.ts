@@ -40,7 +40,7 @@ export const chatKeeper: PersonalDataKeeper = {
   deleteAccount: async (uid) => {
     await eraseThread(uid);
     await forgetAgent(uid);
-    await deleteEach(db().collectionGroup('readMarkers').where('uid', '==', uid));
+    await deleteEach(db().collectionGroup('threadMarkers').where('uid', '==', uid));
   },
   eraseByPhone: (phone) =>
     changeEach(chats().where('guestPhone', '==', phone), (batch, thread) =>

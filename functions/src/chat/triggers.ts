@@ -1,6 +1,5 @@
 import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
 
-import { isSupportThread } from '@/domain/chat/chat';
 import type { User } from '@/domain/user';
 
 import { changeEach, db, entityOf } from '../common/firebase';
@@ -13,9 +12,9 @@ export const followMessages = (): object =>
   );
 
 export const followReadMarkers = (): object =>
-  onDocumentWritten({ document: 'chats/{chatId}/readMarkers/{uid}', retry: true }, async ({ params }) => {
-    if (isSupportThread(params.chatId)) await refreshChat(params.chatId);
-  });
+  onDocumentWritten({ document: 'chats/{chatId}/threadMarkers/{uid}', retry: true }, ({ params }) =>
+    refreshChat(params.chatId),
+  );
 
 export const followNames = (): object =>
   onDocumentUpdated({ document: 'users/{uid}', retry: true }, async ({ params: { uid }, data }) => {

@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { ChatRow } from '@/components/chat/ChatRow';
 import { Chips } from '@/components/Chips';
+import { WaitPill } from '@/components/console/WaitPill';
 import { LiveList } from '@/components/LiveList';
 import { StatePanel } from '@/components/StatePanel';
 import { StatusPill } from '@/components/StatusPill';
 import type { SupportThread } from '@/domain/chat/chat';
-import { HOUR } from '@/domain/time';
 import { useInbox } from '@/hooks/chat/useInbox';
+import { useNow } from '@/hooks/team/useNow';
 import { useSession } from '@/hooks/useSession';
 
-import { askerName, waitText } from './threadTexts';
+import { askerName } from './threadTexts';
 
 const FILTERS = ['open', 'resolved'] as const;
-const OVERDUE = HOUR;
 
 function ThreadRow({ thread, now }: { thread: SupportThread; now: number }): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,6 @@ function ThreadRow({ thread, now }: { thread: SupportThread; now: number }): Rea
   const { uid } = useSession();
   const { id, ownerId, names, status, lastMessage, waitingSince } = thread;
   const text = lastMessage?.text ?? '';
-  const waited = now - (waitingSince ?? now);
   const reply =
     lastMessage?.senderId === uid
       ? t('chat.ownPreview', { text })
@@ -36,8 +35,8 @@ function ThreadRow({ thread, now }: { thread: SupportThread; now: number }): Rea
       activeAt={lastMessage?.sentAt ?? thread.createdAt}
       unread={thread.unreadBySupport}
       status={
-        status === 'waiting' ? (
-          <StatusPill label={waitText(waited, t)} tone={waited >= OVERDUE ? 'bad' : 'waiting'} />
+        waitingSince ? (
+          <WaitPill waited={now - waitingSince} />
         ) : (
           <StatusPill
             label={t(`chat.inbox.status.${status}`)}
@@ -58,7 +57,8 @@ function ThreadRow({ thread, now }: { thread: SupportThread; now: number }): Rea
 export function InboxPane(): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('open');
-  const { threads, now } = useInbox(filter === 'resolved');
+  const threads = useInbox(filter === 'resolved');
+  const now = useNow();
   return (
     <LiveList
       live={threads}

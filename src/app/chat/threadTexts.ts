@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import type { Message, SupportThread } from '@/domain/chat/chat';
-import { DAY, HOUR, MINUTE } from '@/domain/time';
 
 const TAG_LENGTH = 4;
 
@@ -24,10 +23,4 @@ export function agentName(
 ): string {
   const name = senderId && thread?.names[senderId];
   return name ? t('chat.support.agent', { name }) : t('chat.support.name');
-}
-
-export function waitText(waited: number, t: TFunction): string {
-  if (waited >= DAY) return t('chat.inbox.waited.days', { amount: Math.floor(waited / DAY) });
-  if (waited >= HOUR) return t('chat.inbox.waited.hours', { amount: Math.floor(waited / HOUR) });
-  return t('chat.inbox.waited.minutes', { amount: Math.max(Math.floor(waited / MINUTE), 1) });
 }

@@ -13,7 +13,7 @@ export interface Message {
   sentAt: number;
 }
 
-/** `chats/{chatId}/readMarkers/{uid}` */
+/** One for each reader of a chat, under their uid. */
 export interface ReadMarker {
   uid: string;
   /** The `sentAt` of the newest message that the person has seen. */
@@ -58,6 +58,14 @@ export const OWN_THREAD = 'support';
 
 export const supportThreadId = (uid: string): string => THREAD_PREFIX + uid;
 export const isSupportThread = (chatId: string): boolean => chatId.startsWith(THREAD_PREFIX);
+
+export const chatPath = (chatId: string): string => `chats/${chatId}`;
+export const messagesPath = (chatId: string): string => `${chatPath(chatId)}/messages`;
+
+/** A trigger follows the markers of threads. Under one name, 200 members reading would run it 200 times. */
+export function markersPath(chatId: string): string {
+  return `${chatPath(chatId)}/${isSupportThread(chatId) ? 'threadMarkers' : 'readMarkers'}`;
+}
 
 /** An address is a chat's id, or `OWN_THREAD`. */
 export function chatIdAt(address: string, uid: string): string {

@@ -38,11 +38,6 @@ export const chat = {
     partner: 'Partner',
     unnamed: '{{role}} {{tag}}',
     status: { waiting: 'Awaiting a reply', answered: 'Answered', resolved: 'Resolved' },
-    waited: {
-      minutes: 'Waiting {{amount}} min',
-      hours: 'Waiting {{amount}} h',
-      days: 'Waiting {{amount}} d',
-    },
     requests: 'Their requests',
     resolve: 'Resolve',
     reopen: 'Reopen',

@@ -41,7 +41,6 @@ export const chat: Translated<typeof english.chat> = {
     partner: 'Партнёр',
     unnamed: '{{role}} {{tag}}',
     status: { waiting: 'Ждёт ответа', answered: 'Есть ответ', resolved: 'Вопрос решён' },
-    waited: { minutes: 'Ждёт {{amount}} мин', hours: 'Ждёт {{amount}} ч', days: 'Ждёт {{amount}} дн.' },
     requests: 'Заявки',
     resolve: 'Решено',
     reopen: 'Возобновить',

@@ -1,9 +1,9 @@
 import { limit, orderBy, query, where } from 'firebase/firestore';
 
 import type { BusinessChat } from '@/domain/businessChats/businessChat';
+import { chatPath } from '@/domain/chat/chat';
 import type { Watch } from '@/types/live';
 
-import { chatPath } from '../chat/messages';
 import { collectionAt, documentAt, watchDocument, watchQuery, writeNow } from '../documents';
 
 /** The most recently active first. */

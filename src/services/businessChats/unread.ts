@@ -8,9 +8,9 @@ import {
 } from 'firebase/firestore';
 
 import type { BusinessChat } from '@/domain/businessChats/businessChat';
-import type { ReadMarker } from '@/domain/chat/chat';
+import { messagesPath, type ReadMarker } from '@/domain/chat/chat';
 
-import { markerPath, messagesPath } from '../chat/messages';
+import { markerPath } from '../chat/messages';
 import { collectionAt, documentAt, entityOrNull } from '../documents';
 import { withinPatience } from '../patience';
 

@@ -1,6 +1,6 @@
 import { serverTimestamp } from 'firebase/firestore';
 
-import { askerIn, chatIdAt, OWN_THREAD } from '@/domain/chat/chat';
+import { askerIn, chatIdAt, messagesPath, OWN_THREAD } from '@/domain/chat/chat';
 import type { Deliver } from '@/domain/chat/courier';
 import type { Outgoing } from '@/domain/chat/outbox';
 import { reasonOf } from '@/domain/refusals';
@@ -11,7 +11,6 @@ import { call } from '../call';
 import { sendLoggedConsents } from '../consent';
 import { documentAt, writeNow } from '../documents';
 import { ensureSession } from '../session';
-import { messagesPath } from './messages';
 import { announceDelivery } from './openChats';
 
 function insistOn(wanted: () => boolean): void {

@@ -1,13 +1,10 @@
 import { limit, orderBy, query, setDoc, Timestamp } from 'firebase/firestore';
 
-import { askerIn, type Message, type ReadMarker } from '@/domain/chat/chat';
+import { askerIn, markersPath, type Message, messagesPath, type ReadMarker } from '@/domain/chat/chat';
 import type { Watch } from '@/types/live';
 
 import { collectionAt, documentAt, watchDocument, watchQuery } from '../documents';
 
-export const chatPath = (chatId: string): string => `chats/${chatId}`;
-export const messagesPath = (chatId: string): string => `${chatPath(chatId)}/messages`;
-const markersPath = (chatId: string): string => `${chatPath(chatId)}/readMarkers`;
 export const markerPath = (chatId: string, uid: string): string => `${markersPath(chatId)}/${uid}`;
 
 /** Newest first. */

@@ -1,11 +1,10 @@
 import { limit, orderBy, query, where } from 'firebase/firestore';
 
-import type { SupportThread } from '@/domain/chat/chat';
+import { chatPath, type SupportThread } from '@/domain/chat/chat';
 import { MAX_SAVED_REPLIES, type SavedReply } from '@/domain/chat/savedReply';
 import type { Watch } from '@/types/live';
 
 import { collectionAt, watchDocument, watchQuery } from '../documents';
-import { chatPath } from './messages';
 
 export const watchThread = (chatId: string): Watch<SupportThread | null> => watchDocument(chatPath(chatId));
 
