@@ -1,5 +1,3 @@
-import * as logger from 'firebase-functions/logger';
-
 import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
 
 import { db } from '../../functions/src/common/firebase';
@@ -8,25 +6,27 @@ import { freshPhone, makeAccount } from '../support/samples';
 import { allIn, emptyDatabase, makeServer, tally, verdictOf } from './support/server';
 import { signInSteps } from './support/signIn';
 
-jest.mock('firebase-functions/logger', () => ({
-  ...jest.requireActual('firebase-functions/logger'),
-  error: jest.fn(),
-}));
-
-const server = makeServer();
+let gatewayDown: boolean;
+const server = makeServer({
+  sms: async (sms) => {
+    if (gatewayDown) throw new Error(`No route for "${sms.text}"`);
+    sent.sms.push(sms);
+  },
+});
 const { sent } = server;
 const { ask, verify, receive } = signInSteps(server);
-const down = signInSteps(
-  makeServer({ sms: ({ text }) => Promise.reject(new Error(`No route for "${text}"`)) }),
-);
 
+let logError: jest.SpyInstance;
 let now: number;
 let phone: string;
 beforeEach(async () => {
   await emptyDatabase();
   sent.sms.length = 0;
+  gatewayDown = false;
+  logError = jest.spyOn(jest.requireActual('firebase-functions/logger'), 'error').mockImplementation();
   phone = freshPhone();
-  now = Date.parse('2030-03-01T09:00:00+03:00');
+  // In the past: gRPC checks its deadlines against this clock too.
+  now = Date.parse('2024-03-01T09:00:00+03:00');
   jest.spyOn(Date, 'now').mockImplementation(() => now);
 });
 afterEach(() => jest.restoreAllMocks());
@@ -144,8 +144,10 @@ test('300 codes an hour go to new phones, and an account still gets its own', as
 });
 
 test('an SMS outage is refused and logged without the code, and costs the phone no wait and no codes', async () => {
-  for (let count = 0; count < 11; count += 1) expect(await verdictOf(down.ask(phone))).toBe('smsUnavailable');
-  const logged = JSON.stringify(jest.mocked(logger.error).mock.calls);
+  gatewayDown = true;
+  for (let count = 0; count < 11; count += 1) expect(await verdictOf(ask(phone))).toBe('smsUnavailable');
+  gatewayDown = false;
+  const logged = JSON.stringify(logError.mock.calls);
   expect(logged).toContain('No route');
   expect(logged).not.toMatch(/\d{6}/);
   expect(await verdictOf(verify(phone, await receive(phone)))).toBe('accepted');
@@ -154,6 +156,7 @@ test('an SMS outage is refused and logged without the code, and costs the phone 
 test('a resend that fails leaves the earlier code working', async () => {
   const code = await receive(phone);
   now += MINUTE;
-  expect(await verdictOf(down.ask(phone))).toBe('smsUnavailable');
+  gatewayDown = true;
+  expect(await verdictOf(ask(phone))).toBe('smsUnavailable');
   expect(await verdictOf(verify(phone, code))).toBe('accepted');
 });

@@ -40,7 +40,7 @@ function useWithdrawalElsewhere(chances: number): void {
   const agreed = consentStore((state) => Object.keys(state.agreed).length > 0);
   const { data: state } = useLive(['consentState'], uid && agreed ? watchConsentState(uid) : null);
   useEffect(() => {
-    if (uid && state) forgetWithdrawn(uid, state).catch(() => {});
+    if (uid && state !== undefined) forgetWithdrawn(uid, state).catch(() => {});
   }, [uid, state, chances]);
 }
 

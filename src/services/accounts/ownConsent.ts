@@ -15,7 +15,7 @@ import type { Watch } from '@/types/live';
 import { call } from '../call';
 import { sendLoggedConsents } from '../consent';
 import { collectionAt, documentAt, entityOrNull, watchDocument, watchQuery, writeNow } from '../documents';
-import { changeSession } from '../session';
+import { changeSession, ensureSession } from '../session';
 
 export const watchConsentHistory = (uid: string, count: number): Watch<ConsentEvent[]> =>
   watchQuery(() =>
@@ -42,9 +42,10 @@ function deliveredPurposes(): ContactPurpose[] {
 }
 
 /** Makes this device ask again for whatever was withdrawn on another. */
-export async function forgetWithdrawn(uid: string, heard: ConsentState): Promise<void> {
-  const suspects = deliveredPurposes().filter((purpose) => !heard.purposes[purpose]);
-  if (suspects.length === 0) return;
+export async function forgetWithdrawn(uid: string, heard: ConsentState | null): Promise<void> {
+  const suspects = deliveredPurposes().filter((purpose) => !heard?.purposes[purpose]);
+  // The session comes only after a guest's move, which may bring the missing grant.
+  if (suspects.length === 0 || (await ensureSession()) !== uid) return;
   // A listener can lag behind a grant that was just delivered. A transaction's read cannot.
   const state = entityOrNull<ConsentState>(
     await writeNow((fresh) => fresh.get(documentAt(`consentStates/${uid}`))),

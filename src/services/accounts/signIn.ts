@@ -27,12 +27,18 @@ export function adoptGuestData(): Promise<unknown> {
   return adopting;
 }
 
-export async function signInWithCode(input: InputOf<'verifySignInCode'>): Promise<void> {
+/** A call whose token cannot be renewed goes out without one, which would leave the guest's data behind. */
+async function holdsGuestToken(): Promise<boolean> {
   const { auth } = backend();
+  await auth.authStateReady();
+  return Boolean(await auth.currentUser?.getIdToken());
+}
+
+export async function signInWithCode(input: InputOf<'verifySignInCode'>): Promise<void> {
   const switched = changeSession(async () => {
+    const wasGuest = await withinPatience(holdsGuestToken());
     const { token, user } = await call('verifySignInCode', input);
-    const wasGuest = auth.currentUser !== null;
-    await withinPatience(signInWithCustomToken(auth, token));
+    await withinPatience(signInWithCustomToken(backend().auth, token));
     sessionStore.setState({ uid: user.id, user });
     return wasGuest;
   });

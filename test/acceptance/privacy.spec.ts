@@ -1,0 +1,116 @@
+import { sampleSettings } from '../../dev/settings';
+import { erasePhone } from '../../functions/src/privacy/erasePhone';
+import { textsStoredIn } from '../support/chat';
+import { bubble, composer, openSupportChat, write } from '../support/chatScreens';
+import { documentsWith } from '../support/database';
+import { expect, test } from '../support/phone';
+import { agreeAndSubmit, fillApplicant, openRequestForm } from '../support/registration';
+import { makeAccount } from '../support/samples';
+import { answer, openProfile } from '../support/signIn';
+
+test('after sign-out the next person sees nothing of the first, and sends nothing in their name', async ({
+  openPhone,
+}) => {
+  const account = await makeAccount({ fullName: 'Зоя Уникальная' });
+  const phone = await openPhone({ account });
+  const { page, button, tab, text } = phone;
+  const site = page.frameLocator('iframe');
+  await button(/^Login/).click();
+  await site.getByRole('link', { name: 'Log in' }).click();
+  await expect(site.getByRole('heading')).toHaveText('Your account');
+  await button('Close').click();
+  await openSupportChat(phone);
+  await write(phone, 'Private and delivered');
+  await expect(bubble(phone, 'Private and delivered')).toContainText(/Sent|Read/);
+  await phone.setOffline(true);
+  await write(phone, 'Private and queued');
+  await composer(phone).fill('Private draft');
+  await button('Back').click();
+
+  await openProfile(phone);
+  await button('Sign out').click();
+  await expect(text('Some messages are not sent yet')).toBeVisible();
+  await answer(phone, 'Sign out');
+  await expect(text('You are a guest')).toBeVisible();
+  const first = new RegExp(`Private|Зоя|${account.uid}|${account.phone.slice(1)}`);
+  expect(await page.evaluate(() => JSON.stringify(localStorage) + document.body.innerHTML)).not.toMatch(
+    first,
+  );
+
+  await phone.setOffline(false);
+  await tab('Home').click();
+  await button(/^Login/).click();
+  await expect(site.getByText('Partner login')).toBeVisible();
+  await button('Close').click();
+  await openSupportChat(phone);
+  await write(phone, 'Hello from the next');
+  await expect(page.getByRole('article')).toHaveText([/Hello from the next.*(Sent|Read)/]);
+  expect(await textsStoredIn(`support-${account.uid}`)).toEqual(['Private and delivered']);
+});
+
+test('a withdrawal shows in the history, and the person’s other device asks again', async ({ openPhone }) => {
+  const account = await makeAccount();
+  const [here, other] = await Promise.all([openPhone({ account }), openPhone({ account })]);
+  await openSupportChat(other);
+  await write(other, 'To be erased');
+  await expect(bubble(other, 'To be erased')).toContainText(/Sent|Read/);
+
+  await openProfile(here);
+  await here.button(/^Consent/).click();
+  await expect(here.text(/^Sever Team LLC/)).toBeVisible();
+  await here.tab('History').click();
+  await here.button('Withdraw consent').click();
+  await answer(here, 'Withdraw');
+  await expect(here.text('You have withdrawn consent')).toBeVisible();
+  await expect(here.page.getByRole('group', { name: 'All consent' })).toContainText('Withdrawn');
+  await expect(here.page.getByRole('group', { name: 'Support chat' })).toContainText(
+    /Given.*\d\d:\d\d.*Version 1, in English/,
+  );
+
+  await expect(other.button('Agree and write')).toBeVisible();
+  await expect(bubble(other, 'To be erased')).toBeHidden();
+  await other.button('Agree and write').click();
+  await write(other, 'Agreed anew');
+  await expect.poll(() => textsStoredIn(`support-${account.uid}`)).toEqual(['Agreed anew']);
+});
+
+test('a guest’s deletion fails whole while offline, and then removes their data', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const { button, text } = phone;
+  await openRequestForm(phone);
+  const number = await fillApplicant(phone);
+  await agreeAndSubmit(phone);
+  await button('Done').click();
+  await openProfile(phone);
+  await button('Delete my account and data').click();
+  await expect(text('Your requests and suggested offices')).toBeVisible();
+
+  for (const offline of [true, false]) {
+    await phone.setOffline(offline);
+    await button('Delete my account and data').click();
+    await answer(phone, 'Delete');
+    await expect(text(offline ? /^No connection/ : 'Your data is deleted')).toBeVisible();
+    expect(await documentsWith('registrationRequests', 'phone', number)).toHaveLength(offline ? 1 : 0);
+    expect((await phone.stored('session')).uid).toEqual(offline ? expect.any(String) : null);
+  }
+  await expect(text('You are a guest')).toBeVisible();
+});
+
+test('an account deleted elsewhere leaves an open device at once, and an offline one at its next start', async ({
+  openPhone,
+}) => {
+  const account = await makeAccount();
+  const [open, away] = await Promise.all([openPhone({ account }), openPhone({ account, offline: true })]);
+  await openProfile(open);
+  await open.button('Edit profile').click();
+  await open.field('Email').fill('private@example.com');
+  await erasePhone(sampleSettings.team, account.phone);
+  await expect(open.text('Your session has ended. Sign in again.')).toBeVisible();
+  await expect(open.text('You are a guest')).toBeVisible();
+  expect(await open.stored('drafts')).toEqual({});
+
+  await away.page.goto('about:blank');
+  await away.setOffline(false);
+  await away.page.goBack();
+  await expect.poll(() => away.stored('session')).toEqual({ uid: null, user: null });
+});

@@ -1,0 +1,38 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { sampleSettings } from '../../dev/settings';
+import { codeIn } from '../support/inbox';
+import { envelope, freshPhone } from '../support/samples';
+import { verdictOf } from './support/server';
+
+Object.assign(globalThis, { BUILD_SETTINGS: sampleSettings });
+const { default: functions } = jest.requireActual('../../functions/src/index');
+const run = (name: string, data: object) =>
+  functions[name].run({ data: envelope(data), rawRequest: { headers: {} } });
+
+test('the deployed functions ask for both secrets', () => {
+  const secrets = functions.sendSignInCode.__endpoint.secretEnvironmentVariables;
+  expect(secrets).toEqual([{ key: 'SMS_URL' }, { key: 'SMTP_URL' }]);
+});
+
+test('with no SMS address sign-in is refused, and the log says why', async () => {
+  const logError = jest.spyOn(jest.requireActual('firebase-functions/logger'), 'error').mockImplementation();
+  process.env.SMS_URL = 'none';
+  expect(await verdictOf(run('sendSignInCode', { phone: freshPhone() }))).toBe('smsUnavailable');
+  expect(JSON.stringify(logError.mock.calls)).toContain('The secret SMS_URL is not');
+});
+
+test('the code that the operator’s gateway gets signs the person in', async () => {
+  let text = '';
+  const gateway = createServer(({ url = '' }, response) => {
+    text = decodeURIComponent(url.split('text=')[1]);
+    response.end();
+  });
+  await once(gateway.listen(0, '127.0.0.1'), 'listening');
+  process.env.SMS_URL = `http://127.0.0.1:${(gateway.address() as AddressInfo).port}/?to={to}&text={text}`;
+  const phone = freshPhone();
+  await run('sendSignInCode', { phone }).finally(() => gateway.close());
+  expect((await run('verifySignInCode', { phone, code: codeIn({ text }) })).user).toMatchObject({ phone });
+});
