@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { sampleOffice } from '../../dev/seed/offices';
 import { requestDocument } from '../../dev/seed/requests';
 import { db } from '../../functions/src/common/firebase';
-import { makeAgent, scrollTo } from '../support/console';
+import { makeAgent, openConsole, scrollTo } from '../support/console';
 import { documentsWith } from '../support/database';
 import {
   dropCentre,
@@ -13,7 +13,6 @@ import {
   makeCentre,
   movePin,
   openList,
-  openModeration,
   placePinAt,
   search,
   uniqueName,
@@ -31,7 +30,7 @@ async function suggestOffice(uid: string = randomUUID()) {
 }
 
 async function review(agent: Phone, name: string) {
-  await openModeration(agent);
+  await openConsole(agent, 'offices');
   await agent.page.getByRole('group', { name }).getByRole('button', { name: 'Review' }).click();
 }
 
@@ -88,7 +87,7 @@ test('check 9: an address that cannot be geocoded takes a manual pin, and only i
   await expect(text('Nothing found')).toBeVisible();
 });
 
-test('the form is kept as a draft with its pin, and a new address needs the pin confirmed again', async ({
+test('the form is kept as a draft with its pin, and a new address takes a new pin, offline too', async ({
   openPhone,
 }) => {
   const phone = await openPhone();
@@ -108,6 +107,12 @@ test('the form is kept as a draft with its pin, and a new address needs the pin 
   await expect(page.getByRole('checkbox')).not.toBeChecked();
   await field('Address').fill('Самара, ул. Мира, 1');
   await expect(button('Place on the map')).toContainText('Set the pin');
+
+  await phone.setOffline(true);
+  await button('Place on the map').click();
+  await movePin(phone);
+  await button('Confirm the pin').click();
+  await expect(button('Place on the map')).toContainText(/53\.\d+, 50\.\d+/);
 });
 
 test('check 10: support corrects and approves an office, and it appears on everyone’s map', async ({
@@ -158,7 +163,7 @@ test('support adds, edits and removes a regional centre', async ({ openPhone }) 
   const agent = await openPhone({ account: await makeAgent() });
   const { page, button, field } = agent;
   const stored = () => documentsWith('centres', 'name', name);
-  await openModeration(agent);
+  await openConsole(agent, 'offices');
   await page.getByRole('radio', { name: 'All centres' }).click();
   await button('Add a centre').click();
   await fillPlace(agent, name, 'Musterstraße 1, Berlin');
@@ -175,6 +180,7 @@ test('support adds, edits and removes a regional centre', async ({ openPhone }) 
     .toMatchObject([{ type: 'regional', countryCode: 'DE', lat: 52.5, lng: 13.4, phone: '+493023125000' }]);
   await button(name).click();
   await button('Remove from the map').click();
+  await expect(page.getByRole('dialog')).toContainText(`${name} disappears`);
   await inDialog(agent, 'Remove').click();
   await expect(agent.text('Nothing found')).toBeVisible();
   expect(await stored()).toEqual([]);

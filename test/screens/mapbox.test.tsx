@@ -80,6 +80,7 @@ test('the map mounts only after the token is set and telemetry is off', async ()
   expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
   await act(async () => accept());
   expect(mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false);
+  await layOutMap();
   const { attributionEnabled, logoEnabled } = native('onCameraChanged');
   expect([attributionEnabled, logoEnabled]).toEqual([true, true]);
 });

@@ -1,5 +1,6 @@
 import { db, deleteEach } from '../../functions/src/common/firebase';
-import { exactButton, fillPlace, movePin, openMap, openModeration } from '../support/map';
+import { makeAgent, openConsole } from '../support/console';
+import { exactButton, fillPlace, movePin, openMap } from '../support/map';
 import { expect } from '../support/phone';
 import { agreeAndSubmit } from '../support/registration';
 import { makeAccount } from '../support/samples';
@@ -37,9 +38,9 @@ tour('offices', async ({ open, shoot }) => {
 });
 
 tour('moderation', async ({ open, shoot }) => {
-  const phone = await open({ account: await makeAccount({ role: 'support' }) });
+  const phone = await open({ account: await makeAgent() });
   const { page, button, t } = phone;
-  await openModeration(phone);
+  await openConsole(phone, 'offices');
   const review = page.getByRole('group', { name: 'Офис на Баумана' }).getByRole('button');
   await expect(review).toBeVisible();
   await shoot(phone, '1-queue');

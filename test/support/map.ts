@@ -43,11 +43,6 @@ export async function openList(phone: Phone, typed = '') {
   if (typed) await search(phone, phone.t('map.search'), typed);
 }
 
-export async function openModeration({ tab, button, t }: Phone) {
-  await button(t('console.title')).first().click();
-  await tab(t('console.sections.offices')).click();
-}
-
 export async function fillPlace({ field, t }: Phone, name: string, address: string) {
   await field(t('offices.form.name')).fill(name);
   await field(t('offices.form.address')).fill(address);

@@ -18,6 +18,7 @@ export function PreviewMap(props: MapViewProps): ReactElement {
   const { camera, places, selected, origin, covered = 0, locale, onPick, onPress, onMove } = props;
   const frame = useRef<HTMLDivElement>(null);
   const [open, setOpen] = useState<OpenMap | null>(null);
+  const [drawn, setDrawn] = useState(false);
 
   const pressed = useEffectEvent(({ lat, lng }: Point) => onPress?.({ lat, lng }));
   const moved = useEffectEvent((map: MapLibre) => onMove?.(lookAt(map.getCenter(), map.getZoom())));
@@ -46,6 +47,7 @@ export function PreviewMap(props: MapViewProps): ReactElement {
       map.on('click', ({ lngLat }) => pressed(lngLat));
       map.on('move', () => moved(map));
       map.on('style.load', () => setOpen({ map, maplibre: library.maplibre }));
+      map.on('load', () => setDrawn(true));
       close = () => map.remove();
     });
     return () => {
@@ -83,7 +85,7 @@ export function PreviewMap(props: MapViewProps): ReactElement {
 
   return (
     <>
-      <div ref={frame} aria-busy={!open} style={FRAME} />
+      <div ref={frame} aria-busy={!drawn} style={FRAME} />
       <small style={{ ...CREDIT, bottom: covered }}>Stand-in map · Natural Earth, GeoNames</small>
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -27,6 +27,9 @@ interface PlaceListProps {
   children: ReactNode;
 }
 
+/** The list lays out every row that it is given, so it is given them as they are scrolled to. */
+const ROWS_AT_A_TIME = 200;
+
 export function PlaceList({
   centres,
   places,
@@ -38,6 +41,8 @@ export function PlaceList({
 }: PlaceListProps): ReactElement {
   const { t } = useTranslation();
   const { typed, setTyped, found } = usePlaceSearch(places, origin);
+  const [most, setMost] = useState(ROWS_AT_A_TIME);
+  const rows = useMemo(() => found.slice(0, most), [found, most]);
   const showAll = (): void => {
     setTyped('');
     onShowAll?.();
@@ -49,7 +54,13 @@ export function PlaceList({
   return (
     <View style={styles.list}>
       <LiveList
-        live={{ ...centres, data: centres.data && found, status: centres.data ? 'ready' : centres.status }}
+        live={{
+          ...centres,
+          data: centres.data && rows,
+          status: centres.data ? 'ready' : centres.status,
+          hasMore: Boolean(centres.data) && found.length > most,
+          loadMore: () => setMost(rows.length + ROWS_AT_A_TIME),
+        }}
         header={
           <>
             <SearchField

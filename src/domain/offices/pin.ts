@@ -1,5 +1,6 @@
 import { type Camera, lookAt, OVERVIEW, ZOOM } from '../map/camera';
-import { distanceKm, type Point } from '../map/point';
+import { distanceKm, type Point, tidyPoint } from '../map/point';
+import { townIn } from '../map/towns';
 
 /** Where the geocoder puts an address. */
 export interface Proposal extends Point {
@@ -16,6 +17,11 @@ export interface PinStart {
 
 const SAME_TOWN_KM = 30;
 const LEAST_MOVE_KM = 0.005;
+
+export function proposeTown(address: string): Proposal | null {
+  const town = townIn(address);
+  return town && { ...tidyPoint(town), exact: false, source: 'townList' };
+}
 
 export const startAt = (point: Point): PinStart => ({ camera: lookAt(point, ZOOM.street), basis: 'chosen' });
 export const startNear = (point: Point): PinStart => ({

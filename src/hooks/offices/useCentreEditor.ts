@@ -48,8 +48,8 @@ export function useCentreEditor(
   });
   const removal = useAction(({ id }: Centre) => call('removeCentre', { id }), {
     question: ({ name }) => ({
-      title: t('offices.editor.removeQuestion.title', { name }),
-      text: t('offices.editor.removeQuestion.text'),
+      title: t('offices.editor.removeQuestion.title'),
+      text: t('offices.editor.removeQuestion.text', { name }),
       action: t('offices.editor.removeQuestion.action'),
       destructive: true,
     }),
