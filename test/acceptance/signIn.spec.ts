@@ -133,3 +133,23 @@ test('a promotion and a demotion reach an open app, and its token, with no new s
     expect(await claimedRole()).toBe(role);
   }
 });
+
+test('a message that a guest could not send goes out in the account’s name after signing in', async ({
+  openPhone,
+}) => {
+  const account = await makeAccount();
+  const phone = await openPhone();
+  await phone.page.route('**/openSupportThread', (route) => route.abort());
+  await openSupportChat(phone);
+  await write(phone, 'Still queued');
+  await expect.poll(async () => (await phone.stored('consent')).unsent).toEqual([]);
+  await phone.button('Back').click();
+  await signIn(phone, account.phone);
+  await expect.poll(() => documentsWith('consents', 'subject', account.uid)).toHaveLength(2);
+
+  await phone.page.unroute('**/openSupportThread');
+  await phone.page.reload();
+  await expect
+    .poll(() => documentsWith(`chats/support-${account.uid}/messages`, 'senderId', account.uid))
+    .toMatchObject([{ text: 'Still queued' }]);
+});
