@@ -144,14 +144,23 @@ service cloud.firestore {
           && isWording(request.resource.data.text, 2000);
       }
 
-      match /readMarkers/{uid} {
-        allow read: if readsChat();
-        allow create, update: if isUser(uid)
+      function movesOwnMarker(uid) {
+        return isUser(uid)
           && takesPart()
           && request.resource.data.keys().hasOnly(['uid', 'readAt'])
           && request.resource.data.uid == uid
           && request.resource.data.readAt <= request.time
           && (resource == null || request.resource.data.readAt >= resource.data.readAt);
+      }
+
+      match /threadMarkers/{uid} {
+        allow read: if readsChat();
+        allow create, update: if isThread() && movesOwnMarker(uid);
+      }
+
+      match /readMarkers/{uid} {
+        allow read: if readsChat();
+        allow create, update: if !isThread() && movesOwnMarker(uid);
       }
     }
 
