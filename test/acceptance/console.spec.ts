@@ -2,14 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { setRole } from '../../functions/src/accounts/setRole';
 import { findRequest } from '../../functions/src/console/findRequest';
-import {
-  freshSurname,
-  makeAgent,
-  openConsole,
-  scrollTo,
-  searchQueue,
-  storeRequest,
-} from '../support/console';
+import { freshSurname, makeAgent, scrollTo, storeRequest } from '../support/console';
+import { openConsole, searchQueue } from '../support/consoleScreens';
 import { inboxOf } from '../support/inbox';
 import { expect, type Phone, test } from '../support/phone';
 import { agreeAndSubmit, fillApplicant, openRequestForm } from '../support/registration';

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { sampleOffice } from '../../dev/seed/offices';
 import { requestDocument } from '../../dev/seed/requests';
 import { db } from '../../functions/src/common/firebase';
-import { makeAgent, openConsole, scrollTo } from '../support/console';
+import { makeAgent, scrollTo } from '../support/console';
+import { openConsole } from '../support/consoleScreens';
 import { documentsWith } from '../support/database';
 import {
   dropCentre,

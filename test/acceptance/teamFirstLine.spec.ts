@@ -1,6 +1,7 @@
 import { APP_URL } from '../../dev/settings';
 import { bubble, write } from '../support/chatScreens';
-import { openConsole, scrollTo, searchQueue } from '../support/console';
+import { scrollTo } from '../support/console';
+import { openConsole, searchQueue } from '../support/consoleScreens';
 import { documentsWith } from '../support/database';
 import { expect, type Phone, test } from '../support/phone';
 import { agreeAndSubmit, fillApplicant } from '../support/registration';

@@ -1,5 +1,6 @@
 import { db } from '../../functions/src/common/firebase';
-import { freshSurname, makeAgent, openConsole, scrollTo } from '../support/console';
+import { freshSurname, makeAgent, scrollTo } from '../support/console';
+import { openConsole } from '../support/consoleScreens';
 import { expect, type Phone, test } from '../support/phone';
 import { makeAccount } from '../support/samples';
 

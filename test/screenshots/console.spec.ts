@@ -1,6 +1,7 @@
 import { setRole } from '../../functions/src/accounts/setRole';
 import { requestAt } from '../../functions/src/console/findRequest';
-import { makeAgent, openConsole, searchQueue, storeRequest } from '../support/console';
+import { makeAgent, storeRequest } from '../support/console';
+import { openConsole, searchQueue } from '../support/consoleScreens';
 import { expect } from '../support/phone';
 import { makeAccount } from '../support/samples';
 import { tour } from './tour';

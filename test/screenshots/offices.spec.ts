@@ -1,5 +1,6 @@
 import { db, deleteEach } from '../../functions/src/common/firebase';
-import { makeAgent, openConsole } from '../support/console';
+import { makeAgent } from '../support/console';
+import { openConsole } from '../support/consoleScreens';
 import { exactButton, fillPlace, movePin, openMap } from '../support/map';
 import { expect } from '../support/phone';
 import { agreeAndSubmit } from '../support/registration';

@@ -1,4 +1,5 @@
-import { makeAgent, openConsole, scrollTo } from '../support/console';
+import { makeAgent, scrollTo } from '../support/console';
+import { openConsole } from '../support/consoleScreens';
 import { expect } from '../support/phone';
 import { tour } from './tour';
 

@@ -1,10 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { requestDocument } from '../../dev/seed/requests';
 import { requestAt } from '../../functions/src/console/findRequest';
-import type { Phone } from './phone';
 import { freshPhone, makeAccount } from './samples';
 
 export const makeAgent = (fullName = 'Ольга Белова') => makeAccount({ role: 'support', fullName });
@@ -20,18 +19,8 @@ export async function storeRequest(overrides: Partial<Parameters<typeof requestD
   return { ...request, id };
 }
 
-export async function openConsole(
-  { button, tab, t }: Phone,
-  section: 'requests' | 'chats' | 'offices' | 'news' | 'links' = 'requests',
-) {
-  await button(t('console.title')).click();
-  await tab(t(`console.sections.${section}`)).click();
-}
-
-export const searchQueue = ({ page }: Phone, typed: string) => page.getByRole('searchbox').fill(typed);
-
 /** Scrolls down a paged list, which draws its rows only as they come near, until the target is in view. */
-export async function scrollTo({ page }: Pick<Phone, 'page'>, target: Locator) {
+export async function scrollTo({ page }: { page: Page }, target: Locator) {
   await page.mouse.move(100, 400);
   while (!(await target.count())) {
     await page.mouse.wheel(0, 600);
