@@ -4,11 +4,13 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { settings } from '@/config/settings';
 import { createApp } from '@/createApp';
 import { startCrashReports } from '@/phone/crashReports';
+import { holdSplashScreen } from '@/phone/splashScreen';
 
 registerRootComponent(
   createApp({
     Root: KeyboardProvider,
     reportError: startCrashReports(settings.sentryDsn),
+    hideSplashScreen: holdSplashScreen(),
     loadCore: () => import('@/phone/core'),
   }),
 );

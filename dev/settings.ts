@@ -55,4 +55,5 @@ export const sampleSettings: Settings = {
   mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? null,
   nominatimUrl: null,
   sentryDsn: null,
+  easProjectId: null,
 };

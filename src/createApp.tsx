@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { type ComponentType, type ReactElement, type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -12,11 +12,15 @@ interface Entry extends LaunchProps {
   /** Wraps the whole app. */
   Root: ComponentType<{ children: ReactNode }>;
   reportError: (error: unknown) => void;
+  hideSplashScreen?: () => void;
 }
 
-export function createApp({ Root, reportError, loadCore }: Entry): ComponentType {
+export function createApp({ Root, reportError, hideSplashScreen, loadCore }: Entry): ComponentType {
   return function Zveno(): ReactElement {
     const launched = useLaunch();
+    useEffect(() => {
+      if (launched) hideSplashScreen?.();
+    }, [launched]);
     return (
       <Root>
         <StatusBar style="dark" />

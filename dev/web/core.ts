@@ -7,6 +7,7 @@ import { connectFirebase } from '@/services/backend';
 import { onEmulators } from '../emulators';
 import { FramePageView } from './FramePageView';
 import { mapParts } from './map/mapParts';
+import { SiteStorageCleaner } from './SiteStorageCleaner';
 import { showIncomingSms } from './smsBanner';
 import { clearCookies, openUrl, share } from './system';
 
@@ -19,6 +20,7 @@ export const core = createCore({
   parts: {
     ...mapParts,
     PageView: FramePageView,
+    SiteStorageCleaner,
     KeyboardScroll: ScrollView,
     KeyboardRoom: View,
     openUrl,

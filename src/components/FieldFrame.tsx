@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space, typography } from '@/styles/theme';
 
 import { Copy } from './Copy';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldFrameProps {
   label: string;
@@ -19,6 +20,7 @@ export function FieldFrame({
   hint,
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.frame}>
       <Copy aria-hidden variant="label" color="textSecondary">
@@ -26,12 +28,7 @@ export function FieldFrame({
       </Copy>
       {children}
       {error || hint ? (
-        <Copy
-          role={error ? 'alert' : undefined}
-          aria-live="polite"
-          variant="caption"
-          color={error ? 'danger' : 'textSecondary'}
-        >
+        <Copy role={error ? 'alert' : undefined} variant="caption" color={error ? 'danger' : 'textSecondary'}>
           {error || hint}
         </Copy>
       ) : null}

@@ -55,7 +55,11 @@ export function LiveList<Item extends { id: string }>(props: LiveListProps<Item>
       }
       ListFooterComponent={
         paged?.hasMore && live.status !== 'offline' && !stopped ? (
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.brandText} style={styles.more} />
+          <ActivityIndicator
+            accessibilityLabel={t('common.loading')}
+            color={colors.brandText}
+            style={styles.more}
+          />
         ) : (
           <View style={footer ? styles.footer : null}>{footer}</View>
         )
@@ -64,6 +68,7 @@ export function LiveList<Item extends { id: string }>(props: LiveListProps<Item>
       // A new first item should come into view, not be added above it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
   );

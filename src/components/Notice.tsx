@@ -6,6 +6,7 @@ import { colors, radius, space, type Tone, tones } from '@/styles/theme';
 import { Copy } from './Copy';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   text: string;
@@ -19,10 +20,11 @@ interface NoticeProps {
 /** A message that stays in the page, such as why a form was not sent. */
 export function Notice({ text, title, tone = 'brand', icon, action }: NoticeProps): ReactElement {
   const bad = tone === 'bad';
+  useAnnouncement(bad ? (title ?? text) : undefined);
   const ink = { color: tones[tone].ink };
   const backgroundColor = tone === 'brand' ? colors.brandWash : tones[tone].fill;
   return (
-    <View role={bad ? 'alert' : undefined} aria-live="polite" style={[styles.notice, { backgroundColor }]}>
+    <View role={bad ? 'alert' : undefined} style={[styles.notice, { backgroundColor }]}>
       <Icon
         name={icon ?? (bad ? 'alert-circle-outline' : 'information-circle-outline')}
         size={20}

@@ -32,7 +32,11 @@ export function QuestionDialog({ question, onAnswer }: QuestionDialogProps): Rea
       aria-label={title}
       onRequestClose={() => onAnswer(false)}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.centre}
+      >
         <View style={styles.dialog}>
           <Copy role="heading" variant="title">
             {title}

@@ -56,7 +56,12 @@ export function describeApp(settings: Settings, assets: string): ExpoConfig {
       '@rnmapbox/maps',
       '@sentry/react-native/expo',
     ],
-    // The geocoder's address is the server's business. `router` silences a message about src/app.
-    extra: { settings: { ...settings, nominatimUrl: null }, router: { root: 'src' } },
+    extra: {
+      // A JSON string, because Expo's config serializer converts null to {}. nominatimUrl is server-only.
+      settingsJson: JSON.stringify({ ...settings, nominatimUrl: null }),
+      eas: { projectId: settings.easProjectId ?? undefined },
+      // Suppresses Expo Router's message about src/app.
+      router: { root: 'src' },
+    },
   };
 }

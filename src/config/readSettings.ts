@@ -41,6 +41,7 @@ const schema = object({
   ZVENO_MAPBOX_TOKEN: optional,
   ZVENO_NOMINATIM_URL: optional,
   ZVENO_SENTRY_DSN: optional,
+  ZVENO_EAS_PROJECT_ID: optional,
 });
 
 type Environment = Record<string, string | undefined>;
@@ -93,5 +94,6 @@ export function readSettings(environment: Environment): Settings {
     mapboxToken: values.ZVENO_MAPBOX_TOKEN,
     nominatimUrl: values.ZVENO_NOMINATIM_URL,
     sentryDsn: values.ZVENO_SENTRY_DSN,
+    easProjectId: values.ZVENO_EAS_PROJECT_ID,
   };
 }

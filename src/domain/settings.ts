@@ -34,4 +34,5 @@ export interface Settings {
   mapboxToken: string | null;
   nominatimUrl: string | null;
   sentryDsn: string | null;
+  easProjectId: string | null;
 }

@@ -8,8 +8,8 @@ import { sendLoggedConsents } from '@/services/consent';
 import { watchLinks } from '@/services/links';
 import { watchOwnRequests } from '@/services/requests';
 import { consentStore } from '@/stores/consent';
+import { writeFailureStore } from '@/stores/deviceStorage';
 import { glanceStore } from '@/stores/glance';
-import { unsavedStores } from '@/stores/keep';
 import { storeLinks } from '@/stores/links';
 import { networkStore, onReconnect } from '@/stores/network';
 
@@ -33,7 +33,7 @@ function useConsentDelivery(): void {
 
 function useStorageWarning(): void {
   const { t } = useTranslation();
-  const failing = unsavedStores((stores) => Object.values(stores).includes(true));
+  const failing = writeFailureStore((failureByKey) => Object.values(failureByKey).includes(true));
   useEffect(() => {
     if (failing) showToast(t('common.storageFull'), 'error');
   }, [failing, t]);

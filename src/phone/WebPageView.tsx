@@ -1,4 +1,5 @@
 import { type ReactElement, useImperativeHandle, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { WebViewError, WebViewErrorEvent } from 'react-native-webview/lib/WebViewTypes';
@@ -30,6 +31,7 @@ export function WebPageView({
   onDownload,
   onEvent,
 }: PageViewProps): ReactElement {
+  const { t } = useTranslation();
   const view = useRef<WebView>(null);
   const start = useMemo(() => ({ uri: source }), [source]);
   const android = Platform.OS === 'android';
@@ -67,6 +69,8 @@ export function WebPageView({
       allowsBackForwardNavigationGestures
       allowsInlineMediaPlayback
       allowsFullscreenVideo
+      downloadingMessage={t('web.download.started')}
+      lackPermissionToDownloadMessage={t('web.download.needsBrowser')}
       onShouldStartLoadWithRequest={({ url, isTopFrame }) => onRequest(url, isTopFrame !== false)}
       onOpenWindow={({ nativeEvent }) => onOpenWindow(nativeEvent.targetUrl)}
       onFileDownload={({ nativeEvent }) => onDownload(nativeEvent.downloadUrl)}

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
 
 import { type Backend, connectFirebase } from '@/services/backend';
+import { authStorage } from '@/stores/authStorage';
 
 export function connectFromPhone(): Backend {
-  return connectFirebase(getReactNativePersistence(AsyncStorage));
+  return connectFirebase(getReactNativePersistence(authStorage));
 }

@@ -10,6 +10,7 @@ export function KeyboardScroll(props: ScrollViewProps): ReactElement {
   return <KeyboardAwareScrollView bottomOffset={BELOW_FIELD} {...props} />;
 }
 
-export function KeyboardRoom(props: ViewProps): ReactElement {
-  return <KeyboardAvoidingView behavior="padding" automaticOffset {...props} />;
+// `automaticOffset` is not used: it can measure the view before Fabric has attached it, and gets y = 0.
+export function KeyboardRoom(props: ViewProps & { keyboardVerticalOffset?: number }): ReactElement {
+  return <KeyboardAvoidingView behavior="padding" {...props} />;
 }

@@ -6,11 +6,13 @@ import type { Parts } from '@/types/parts';
 
 import { KeyboardRoom, KeyboardScroll } from './keyboard';
 import { mapParts } from './map/mapParts';
+import { SiteStorageCleaner } from './SiteStorageCleaner';
 import { WebPageView } from './WebPageView';
 
 export const phoneParts: Parts = {
   ...mapParts,
   PageView: WebPageView,
+  SiteStorageCleaner,
   KeyboardScroll,
   KeyboardRoom,
   openUrl: (url) => openURL(url),

@@ -1,7 +1,7 @@
 import { signInAnonymously } from 'firebase/auth';
 
 import { Refusal } from '@/domain/refusals';
-import { departuresStore } from '@/stores/session';
+import { departuresStore, sessionStore } from '@/stores/session';
 
 import { backend } from './backend';
 import { withinPatience } from './patience';
@@ -16,20 +16,28 @@ export function changeSession<Result>(change: () => Promise<Result>): Promise<Re
   return result;
 }
 
-async function currentOrGuest(departuresWhenAsked: number): Promise<string> {
+/** A new Auth session would overwrite a stored one that failed to restore. Call after `authStateReady`. */
+export function assertSessionRestored(): void {
+  if (sessionStore.getState().uid && !backend().auth.currentUser) {
+    throw new Refusal({ reason: 'sessionNotRestored' });
+  }
+}
+
+async function getOrCreateUid(departuresWhenAsked: number): Promise<string> {
   const { auth } = backend();
   // A guest session started before the stored one is restored would replace it.
   await auth.authStateReady();
   return changeSession(async () => {
     // Work begun for one person must not go on in the next one's name.
     if (departuresStore.getState().count !== departuresWhenAsked) throw new Refusal({ reason: 'noSession' });
+    assertSessionRestored();
     return auth.currentUser?.uid ?? (await signInAnonymously(auth)).user.uid;
   });
 }
 
 /** The uid of whoever holds the device. Someone with no session yet gets a guest's. */
 export function ensureSession(): Promise<string> {
-  starting ??= currentOrGuest(departuresStore.getState().count).finally(() => {
+  starting ??= getOrCreateUid(departuresStore.getState().count).finally(() => {
     starting = null;
   });
   return withinPatience(starting);

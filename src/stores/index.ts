@@ -7,9 +7,10 @@ import { newsStore } from './news';
 import { outboxStore } from './outbox';
 import { pagesStore } from './pages';
 import { sessionStore } from './session';
+import { markVisitedOriginsStale, siteOriginsStore } from './siteOrigins';
 
 const PERSONAL = [consentStore, draftsStore, glanceStore, outboxStore, pagesStore, sessionStore];
-const SHARED = [deviceStore, linksStore, newsStore];
+const SHARED = [deviceStore, linksStore, newsStore, siteOriginsStore];
 
 export async function openStores(): Promise<void> {
   await Promise.all([...PERSONAL, ...SHARED].map((store) => store.open()));
@@ -18,4 +19,5 @@ export async function openStores(): Promise<void> {
 /** Leaves nothing in the stores for the next person on this device to see or send. */
 export function resetPersonalStores(): void {
   for (const store of PERSONAL) store.reset();
+  markVisitedOriginsStale();
 }

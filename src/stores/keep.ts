@@ -1,35 +1,12 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { deviceStorage } from './deviceStorage';
 
 export type Kept<State> = UseBoundStore<StoreApi<State>> & {
   /** Reads the device's copy. A write made before this ends would replace that copy. */
   open: () => Promise<void>;
   reset: () => void;
-};
-
-const READ_ATTEMPTS = 3;
-
-/** The stores whose last write failed, as on a full disk. Their state lasts only until the app closes. */
-export const unsavedStores = create<Record<string, boolean>>(() => ({}));
-
-async function read(name: string, attemptsLeft: number): Promise<string | null> {
-  try {
-    return await AsyncStorage.getItem(name);
-  } catch (error) {
-    if (attemptsLeft <= 1) throw error;
-    return read(name, attemptsLeft - 1);
-  }
-}
-
-const deviceStorage: StateStorage = {
-  getItem: (name) => read(name, READ_ATTEMPTS),
-  setItem: (name, value) =>
-    AsyncStorage.setItem(name, value).then(
-      () => unsavedStores.setState({ [name]: false }),
-      () => unsavedStores.setState({ [name]: true }),
-    ),
-  removeItem: (name) => AsyncStorage.removeItem(name),
 };
 
 const kindOf = (value: unknown): string => Object.prototype.toString.call(value);
@@ -58,6 +35,10 @@ export function keep<State extends object>(name: string, version: number, initia
   return Object.assign(store, {
     // Unlike hasHydrated(), this ends after a failed read too.
     open: async () => store.persist.rehydrate(),
-    reset: () => void store.setState(initial, true),
+    reset: () => {
+      // A removal succeeds on a full disk, where the following write fails.
+      store.persist.clearStorage();
+      store.setState(initial, true);
+    },
   });
 }

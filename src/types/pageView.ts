@@ -21,3 +21,8 @@ export interface PageViewProps {
   onDownload: (url: string) => void;
   onEvent: (event: PageEvent) => void;
 }
+
+export interface SiteStorageCleanerProps {
+  origin: string;
+  onCleared: () => void;
+}

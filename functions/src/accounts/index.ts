@@ -5,6 +5,7 @@ import type { FunctionsFor } from '../common/functionsFor';
 import { deleteAccount } from '../privacy/deleteAccount';
 import { withdrawConsent } from '../privacy/withdrawConsent';
 import { adoptGuestData } from './adoptGuestData';
+import { checkUserActive } from './checkUserActive';
 import { sendSignInCode } from './sendSignInCode';
 import { verifySignInCode } from './verifySignInCode';
 
@@ -12,6 +13,7 @@ export function accountFunctions(dependencies: Dependencies): FunctionsFor<Accou
   return {
     sendSignInCode: sendSignInCode(dependencies),
     verifySignInCode: verifySignInCode(dependencies),
+    checkUserActive: checkUserActive(),
     adoptGuestData: adoptGuestData(dependencies),
     withdrawConsent: withdrawConsent(dependencies),
     deleteAccount: deleteAccount(dependencies),

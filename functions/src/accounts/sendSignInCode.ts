@@ -14,6 +14,7 @@ import { reserve } from '../common/counters';
 import type { Dependencies } from '../common/dependencies';
 import { db, entityOf } from '../common/firebase';
 import { refusal } from '../common/refusal';
+import { DeliveryTimeoutError } from '../delivery/senders';
 import { findUid } from './authUsers';
 import { type CodeRecord, codeRecordOf, hashOf, type SentCode } from './codeRecord';
 import { dailyQuota, newPhonesQuota } from './signInQuotas';
@@ -86,9 +87,12 @@ export const sendSignInCode = ({ settings: { team }, sms }: Dependencies): Calla
       try {
         await sms({ to: phone, text: textsIn(locale)('accounts.sms', { code }) });
       } catch (error) {
-        logError('A sign-in code was not sent', { why: String(error).replaceAll(code, '…') });
-        await codeRecordOf(phone).update({ askedAt: null });
-        throw refusal('smsUnavailable');
+        logError('Sending the sign-in SMS failed', { cause: String(error).replaceAll(code, '…') });
+        // After a timeout the SMS may still arrive, so its code must be stored.
+        if (!(error instanceof DeliveryTimeoutError)) {
+          await codeRecordOf(phone).update({ askedAt: null });
+          throw refusal('smsUnavailable');
+        }
       }
       await storeCode(team, phone, code, { consentVersion, locale });
       return { resendInSeconds: RESEND_AFTER / SECOND };

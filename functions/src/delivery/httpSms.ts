@@ -1,9 +1,9 @@
 import { SECOND } from '@/domain/time';
 
-import type { Sms, SmsSender } from './senders';
+import { DeliveryTimeoutError, type Sms, type SmsSender } from './senders';
 
-/** Shorter than the app waits, so that the person hears of the failure. */
-const PATIENCE = 10 * SECOND;
+/** Shorter than the app's timeout for a callable. */
+const DEFAULT_TIMEOUT_MS = 10 * SECOND;
 
 function requestFor(template: string, { to, text }: Sms): Request {
   const address = template
@@ -26,10 +26,12 @@ function requestFor(template: string, { to, text }: Sms): Request {
 }
 
 /** Sends by a GET to the operator's gateway. No error quotes the address, which holds a key and the text. */
-export function httpSms(template: () => string, patience: number = PATIENCE): SmsSender {
+export function httpSms(template: () => string, timeoutMs: number = DEFAULT_TIMEOUT_MS): SmsSender {
   return async (sms) => {
-    const reply = await fetch(requestFor(template(), sms), { signal: AbortSignal.timeout(patience) }).catch(
+    const reply = await fetch(requestFor(template(), sms), { signal: AbortSignal.timeout(timeoutMs) }).catch(
       ({ name, cause }: Error & { cause?: { code?: string } }) => {
+        if (name === 'TimeoutError')
+          throw new DeliveryTimeoutError(`The SMS gateway did not respond within ${timeoutMs} ms`);
         throw new Error(`The SMS gateway is unreachable (${cause?.code ?? name})`);
       },
     );

@@ -14,3 +14,6 @@ export interface Mail {
 /** Each rejects when the message was not accepted for delivery. */
 export type SmsSender = (sms: Sms) => Promise<void>;
 export type MailSender = (mail: Mail) => Promise<void>;
+
+/** The gateway did not respond in time. The message may still be delivered. */
+export class DeliveryTimeoutError extends Error {}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Toasts } from '@/components/Toasts';
 import { AddressBar } from '@/components/web/AddressBar';
@@ -10,26 +11,41 @@ import { PullDownSheet } from '@/components/web/PullDownSheet';
 import { useParts } from '@/contexts/PartsContext';
 import { useHandOff } from '@/hooks/useHandOff';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useStaleOrigin } from '@/hooks/web/useStaleOrigin';
 import { useWebPage } from '@/hooks/web/useWebPage';
+import { space } from '@/styles/theme';
 
 import type { ScreenProps } from '../routes';
 
 export function WebSheetScreen({ navigation, route }: ScreenProps<'WebSheet'>): ReactElement {
   const { t } = useTranslation();
   const { url: start, title, resume = false } = route.params;
-  const { PageView, KeyboardRoom } = useParts();
+  const { PageView, SiteStorageCleaner, KeyboardRoom } = useParts();
+  const staleOrigin = useStaleOrigin();
+  const sheetTop = useSafeAreaInsets().top + space.lg;
   const { open, share } = useHandOff();
   const { viewKey, view, url, progress, fault, goBack, goForward, goToStart, reload } = useWebPage(
     start,
     resume,
   );
   useHardwareBack(goBack);
-  // iOS's web view makes room for the keyboard by itself.
-  const Room = Platform.OS === 'android' ? KeyboardRoom : View;
+  const page = (
+    <>
+      <View aria-hidden={fault !== null} style={styles.fill}>
+        {staleOrigin ? (
+          <SiteStorageCleaner key={staleOrigin.origin} {...staleOrigin} />
+        ) : (
+          <PageView key={viewKey} title={title} {...view} />
+        )}
+      </View>
+      {fault && <PageFailure fault={fault} onRetry={reload} onOpenExternally={() => open(url)} />}
+    </>
+  );
 
   return (
     <>
       <PullDownSheet
+        top={sheetTop}
         onClose={navigation.goBack}
         head={
           <AddressBar
@@ -42,12 +58,14 @@ export function WebSheetScreen({ navigation, route }: ScreenProps<'WebSheet'>): 
           />
         }
       >
-        <Room style={styles.fill}>
-          <View aria-hidden={fault !== null} style={styles.fill}>
-            <PageView key={viewKey} title={title} {...view} />
-          </View>
-          {fault && <PageFailure fault={fault} onRetry={reload} onOpenExternally={() => open(url)} />}
-        </Room>
+        {/* WKWebView avoids the keyboard by itself. */}
+        {Platform.OS === 'android' ? (
+          <KeyboardRoom keyboardVerticalOffset={sheetTop} style={styles.fill}>
+            {page}
+          </KeyboardRoom>
+        ) : (
+          <View style={styles.fill}>{page}</View>
+        )}
         <PageToolbar
           tools={[
             ['chevron-back', t('web.back'), goBack],

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 
@@ -11,8 +12,11 @@ import { ScreenScroll } from './FormFailure';
 /** A sheet over the current screen, open for as long as it is rendered. */
 export function Sheet(panel: SheetPanelProps): ReactElement {
   const { KeyboardRoom } = useParts();
+  // A deep link can push a screen while the sheet is open, and a Modal would cover it.
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -40,7 +40,8 @@ export function CodeField({ value, onChangeText, ...frame }: CodeFieldProps): Re
           aria-label={frame.label}
           accessibilityHint={frame.error ?? frame.hint}
           autoFocus
-          caretHidden
+          // On Android `caretHidden` also disables the Paste menu.
+          caretHidden={Platform.OS !== 'android'}
           inputMode="numeric"
           autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
           value={value}

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Contact } from '@/domain/businessChats/businessChat';
-import { named, searchNames } from '@/domain/nameSearch';
+import { matchesName } from '@/domain/console/search';
 import { space } from '@/styles/theme';
 import type { Live } from '@/types/live';
 
@@ -26,7 +26,6 @@ export function MemberPicker({ contacts, picked, onChange, header }: MemberPicke
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const everyone = contacts.data;
-  const index = useMemo(() => everyone?.map((contact) => named(contact, [contact.name])) ?? [], [everyone]);
   const searching = typed.trim() !== '';
   const firstLine = everyone?.filter(({ inFirstLine }) => inFirstLine).map(({ uid }) => uid) ?? [];
 
@@ -54,7 +53,7 @@ export function MemberPicker({ contacts, picked, onChange, header }: MemberPicke
   );
   return (
     <FlashList
-      data={searching ? searchNames(index, typed) : everyone}
+      data={searching ? everyone?.filter(({ name }) => matchesName(typed, name)) : everyone}
       keyExtractor={({ uid }) => uid}
       renderItem={({ item: { uid, name, inFirstLine } }) => (
         <ListRow
@@ -69,7 +68,7 @@ export function MemberPicker({ contacts, picked, onChange, header }: MemberPicke
         <>
           <View style={styles.padded}>
             {header}
-            {index.length > 0 && (
+            {everyone && everyone.length > 0 && (
               <SearchField label={t('businessChats.picker.search')} value={typed} onChangeText={setTyped} />
             )}
           </View>

@@ -24,7 +24,7 @@ export function AwaitingPart({ live: { status, retry } }: AwaitingPartProps): Re
           action={{ label: t('common.retry'), onPress: retry }}
         />
       ) : (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.brandText} />
+        <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.brandText} />
       )}
     </View>
   );

@@ -24,7 +24,7 @@ export function ProjectSwitch({ value, onChange }: ProjectSwitchProps): ReactEle
         </Copy>
       </Pressable>
       <Switch
-        aria-label={t('training.post.project')}
+        accessibilityLabel={t('training.post.project')}
         color={colors.brand}
         value={value}
         onValueChange={onChange}

@@ -8,6 +8,7 @@ import { colors } from '@/styles/theme';
 import { Button } from '../Button';
 import type { IconName } from '../Icon';
 import { StatePanel } from '../StatePanel';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface PageFailureProps {
   fault: PageFault;
@@ -25,12 +26,9 @@ const ICONS: Record<PageFault, IconName> = {
 
 export function PageFailure({ fault, onRetry, onOpenExternally }: PageFailureProps): ReactElement {
   const { t } = useTranslation();
+  useAnnouncement(t(`web.failure.${fault}.title`));
   return (
-    <ScrollView
-      aria-live="polite"
-      style={[StyleSheet.absoluteFill, styles.cover]}
-      contentContainerStyle={styles.content}
-    >
+    <ScrollView style={[StyleSheet.absoluteFill, styles.cover]} contentContainerStyle={styles.content}>
       <StatePanel
         icon={ICONS[fault]}
         tone={fault === 'certificate' ? 'bad' : 'brand'}

@@ -1,10 +1,11 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { Animated, PanResponder, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, space } from '@/styles/theme';
 
 interface PullDownSheetProps {
+  /** The y of the sheet's top edge in the window. */
+  top: number;
   /** Pulling this down closes the sheet. The content keeps its own gestures. */
   head: ReactNode;
   onClose: () => void;
@@ -13,8 +14,7 @@ interface PullDownSheetProps {
 
 const CLOSING_PULL = 120;
 
-export function PullDownSheet({ head, onClose, children }: PullDownSheetProps): ReactElement {
-  const { top } = useSafeAreaInsets();
+export function PullDownSheet({ top, head, onClose, children }: PullDownSheetProps): ReactElement {
   const [translateY] = useState(() => new Animated.Value(0));
   const pull = useMemo(() => {
     const settle = (): void =>
@@ -28,7 +28,7 @@ export function PullDownSheet({ head, onClose, children }: PullDownSheetProps): 
   }, [onClose, translateY]);
 
   return (
-    <View style={[styles.scrim, { paddingTop: top + space.lg }]}>
+    <View style={[styles.scrim, { paddingTop: top }]}>
       <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
         <View {...pull.panHandlers}>{head}</View>
         {children}

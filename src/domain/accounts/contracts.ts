@@ -21,6 +21,7 @@ export const verifySignInCodeSchema = signInPhoneSchema.shape({
   key: idField(),
 });
 
+export const uidSchema = object({ uid: idField() });
 export const nameSchema = object({ fullName: nameField() });
 
 export const profileSchema = nameSchema.shape({
@@ -38,6 +39,7 @@ export interface AccountCallables {
     input: InferType<typeof verifySignInCodeSchema>;
     output: { token: string; user: Account };
   };
+  checkUserActive: { input: InferType<typeof uidSchema>; output: { isActive: boolean } };
   adoptGuestData: { input: object; output: null };
   withdrawConsent: { input: InferType<typeof withdrawConsentSchema>; output: null };
   deleteAccount: { input: InferType<typeof deleteAccountSchema>; output: null };
@@ -51,4 +53,5 @@ export type AccountRefusal =
   | 'phoneDailyLimit'
   | 'addressDailyLimit'
   | 'signInBusy'
-  | 'smsUnavailable';
+  | 'smsUnavailable'
+  | 'sessionNotRestored';

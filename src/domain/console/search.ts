@@ -1,5 +1,5 @@
 import { readPhone } from '../phone';
-import { LONGEST_NAME_KEY } from '../requests/nameKeys';
+import { LONGEST_NAME_KEY, nameKeys } from '../requests/nameKeys';
 import { foldForSearch, inOtherLayout } from '../text';
 
 export type Search =
@@ -40,4 +40,10 @@ export function meetsSearch(search: Search | null, nameKeys: string[]): boolean 
   return (
     search?.by !== 'name' || search.spellings.some((keys) => keys.every((key) => nameKeys.includes(key)))
   );
+}
+
+/** Whether each word of `query` is a prefix of a word of `name`, in any order. */
+export function matchesName(query: string, name: string): boolean {
+  const search = readSearch(query);
+  return search?.by !== 'phone' && meetsSearch(search, nameKeys(name));
 }

@@ -21,3 +21,8 @@ export function isOnSiteOf(start: string, url: string): boolean {
   const site = labels.length > 2 && !underPublicSuffix ? labels.slice(1) : labels;
   return schemeOf(url) === 'https' && `.${hostOf(url)}`.endsWith(`.${site.join('.')}`);
 }
+
+/** The scheme and authority of an http(s) `url`. Unlike `hostOf`, it keeps "www.", which is a separate origin. */
+export function getOrigin(url: string): string {
+  return /^https?:\/\/[^/\\?#]*/i.exec(url)?.[0].toLowerCase() ?? '';
+}

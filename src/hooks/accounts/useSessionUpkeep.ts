@@ -17,7 +17,15 @@ export function useSessionUpkeep(): void {
   const onEnded = useEffectEvent(async (uid: string) => {
     if (await dropEndedAccount(uid, clearCookies)) showToast(t('refusals.noSession'), 'error');
   });
-  useEffect(() => followSession((uid) => void onEnded(uid)), []);
+  const showRestoreFailure = useEffectEvent(() => showToast(t('refusals.sessionNotRestored'), 'error'));
+  useEffect(
+    () =>
+      followSession({
+        onAccountEnded: (uid) => void onEnded(uid),
+        onRestoreFailed: () => showRestoreFailure(),
+      }),
+    [],
+  );
 
   // Tabs stay mounted, with whatever the last person typed or opened in them.
   const remount = useEffectEvent(() =>

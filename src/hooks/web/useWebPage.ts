@@ -1,7 +1,7 @@
 import { useEffect, useReducer, useState } from 'react';
 
 import { SECOND } from '@/domain/time';
-import { isOnSiteOf } from '@/domain/web/address';
+import { getOrigin, isOnSiteOf } from '@/domain/web/address';
 import {
   awaitsAnswer,
   nextPageState,
@@ -10,6 +10,7 @@ import {
   type PageFault,
 } from '@/domain/web/pageState';
 import { pagesStore } from '@/stores/pages';
+import { addVisitedOrigin } from '@/stores/siteOrigins';
 import type { PageViewHandle, PageViewProps } from '@/types/pageView';
 
 import { useOnline, useOnReconnect } from '../useNetwork';
@@ -57,7 +58,9 @@ export function useWebPage(start: string, resume: boolean): WebPage {
   const beforeFailure = pageBeforeFailure(state);
   const lastGood = failure ? beforeFailure : url;
   useEffect(() => {
-    if (resume && lastGood && isOnSiteOf(start, lastGood)) pagesStore.setState({ [start]: lastGood });
+    if (!lastGood || !isOnSiteOf(start, lastGood)) return;
+    addVisitedOrigin(getOrigin(lastGood));
+    if (resume) pagesStore.setState({ [start]: lastGood });
   }, [resume, start, lastGood]);
 
   const links = usePageLinks({

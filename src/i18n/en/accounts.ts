@@ -16,7 +16,7 @@ export const accounts = {
       title: 'Enter the code',
       text: 'We sent an SMS to {{phone}}',
       label: 'Code from the SMS',
-      hint: 'The code works for {{minutes}} minutes',
+      hint: 'The code is valid for {{minutes}} minutes',
       resend: 'Send a new code',
       resendIn: 'New code in {{seconds}} s',
       resent: 'A new code is on its way',
@@ -57,9 +57,9 @@ export const accounts = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    text: 'Your drafts and your login to the company’s site are removed from this device. Requests and chats stay in your account.',
+    text: 'Your drafts and your login to the company’s site will be removed from this device. Requests and chats stay in your account.',
     unsentTitle: 'Some messages are not sent yet',
-    unsent: 'If you sign out now, they are lost.',
+    unsent: 'If you sign out now, they will be lost.',
     done: 'You are signed out',
   },
   consent: {
@@ -90,7 +90,7 @@ export const accounts = {
     withdraw: 'Withdraw consent',
     question: {
       title: 'Withdraw consent?',
-      text: 'Your pending requests and offices are withdrawn. The personal data in your requests and your support chat are erased for good.',
+      text: 'Your pending requests and offices will be withdrawn. The personal data in your requests and your support chat will be erased for good.',
       account:
         'Your account, your business chats and the requests you made for others stay. You can delete the account in Profile.',
       action: 'Withdraw',
@@ -101,8 +101,8 @@ export const accounts = {
     entry: 'Delete my account and data',
     title: 'Delete my data',
     heading: 'This cannot be undone',
-    text: 'Your data is erased from the team’s server and from this device.',
-    goes: 'What is deleted',
+    text: 'Your data will be erased from the team’s server and from this device.',
+    goes: 'What will be deleted',
     profile: 'Your account: name, phone, email and partner ID',
     requests: 'Your requests and suggested offices',
     supportChat: 'Your chat with support',
@@ -122,7 +122,7 @@ export const accounts = {
     version: 'Version {{version}}',
     unofficial: {
       title: 'An unofficial app',
-      text: 'The independent partner team “{{name}}” made it for its partners. The company does not run it or answer for it.',
+      text: 'The independent partner team “{{name}}” made it for its partners. The company does not run it and is not responsible for it.',
     },
     operator: 'Who runs the app',
     credits: 'Data credits',
@@ -141,5 +141,6 @@ export const accountRefusals: Record<AccountRefusal, string> = {
   addressDailyLimit:
     'Too many codes were requested from this network today. Try another network, or tomorrow.',
   signInBusy: 'Too many people are signing in right now. Try again in an hour.',
+  sessionNotRestored: 'We could not reconnect to the server. Close the app and open it again.',
   smsUnavailable: 'We could not send the SMS. Try again in a moment.',
 };

@@ -40,7 +40,7 @@ export const businessChats = {
     you: 'You',
     blocked: 'Blocked',
     rename: 'Rename',
-    renamed: 'The chat is renamed',
+    renamed: 'Chat renamed',
     add: 'Add members',
     addPicked: 'Add to chat',
     added: 'Members added',
@@ -52,6 +52,7 @@ export const businessChats = {
     text: '{{name}} will no longer see the chat. Their messages stay.',
     confirm: 'Remove',
     done: 'Member removed',
+    lastMember: 'A chat needs two members. To remove this one, add someone else or delete the chat.',
   },
   leave: {
     action: 'Leave chat',

@@ -41,6 +41,8 @@ export const chat = {
     requests: 'Their requests',
     resolve: 'Resolve',
     reopen: 'Reopen',
+    replyFailed: 'Your reply was not sent.',
+    openChat: 'Open the chat',
     resolvedToast: 'Resolved. A new message reopens the chat.',
     reopenedToast: 'The chat is open again',
     empty: {
@@ -76,6 +78,6 @@ export const chat = {
 
 export const chatRefusals: Record<ChatRefusal, string> = {
   chatConsentMissing: 'Your consent is needed again. Agree, then retry.',
-  threadHasNewMessage: 'A new message has just come. Read it before you resolve the chat.',
+  threadHasNewMessage: 'A new message has just arrived. Read it before you resolve the chat.',
   tooManyReplies: 'There is room for {{most}} saved replies. Delete one first.',
 };

@@ -28,10 +28,11 @@ export const common = {
   phoneHint: 'In any format. A foreign number starts with +',
   phoneReadAs: 'We read it as {{phone}}',
   cannotOpen: 'No app on this device can open this link',
-  cannotShare: 'Sharing did not open. Try again.',
+  cannotShare: 'Could not share. Try again.',
   cannotCopy: 'Could not copy. Try again.',
   offlineBanner: 'You are offline',
-  storageFull: 'The device has no room to save. Drafts and unsent messages last only until the app closes.',
+  storageFull:
+    'Could not save to this device. Free up storage, or new drafts and unsent messages will be lost when the app closes.',
   stale: 'This list has stopped updating.',
   offline: {
     title: 'No connection',
@@ -52,6 +53,7 @@ export const common = {
 export const commonRefusals: Record<CommonRefusal, string> = {
   invalidInput: 'Some fields are not filled in correctly. Check them and try again.',
   inputTooLarge: 'This is too long to send. Shorten it and try again.',
+  idempotencyKeyConflict: 'That did not go through. Send it again.',
   consentMissing: 'Tick the consent box to continue.',
   consentOutdated: 'The consent text has changed. Update the app to read it and continue.',
   noSession: 'Your session has ended. Sign in again.',

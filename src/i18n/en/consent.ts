@@ -3,12 +3,13 @@ export const consent = {
   title: 'Consent',
   heading: 'Consent to the processing of personal data',
   version: 'Version {{version}}',
-  read: 'Read the consent',
+  read: 'Read the consent text',
   statement: {
-    register: 'I agree that the team’s support may process my name and contacts to handle this request.',
-    selfLink: 'I agree that the team’s support may process my name and contacts to send me the link.',
+    register:
+      'I agree that the team’s support may process my name and contact details to handle this request.',
+    selfLink: 'I agree that the team’s support may process my name and contact details to send me the link.',
     firstLine:
-      'I confirm that the candidate has read the consent and agrees that the team’s support may process their name and contacts.',
+      'I confirm that the candidate has read the consent text and agrees that the team’s support may process their name and contact details.',
     office:
       'I agree that the team’s support may process my data to check this office and show it on the map.',
     signIn: 'I agree that the team’s support may process my phone number and profile to run my account.',

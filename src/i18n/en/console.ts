@@ -26,7 +26,7 @@ export const supportConsole = {
     consentGiven: 'Consent given {{date}}, {{time}}',
     consentAttestedOn: 'Consent attested by sponsor {{date}}, {{time}}',
     age: { now: 'just now', minutes: '{{amount}} min', hours: '{{amount}} h', days: '{{amount}} d' },
-    clear: { title: 'All caught up', text: 'New requests appear here by themselves, oldest first.' },
+    clear: { title: 'All caught up', text: 'New requests appear here automatically, oldest first.' },
     none: { title: 'No such requests', text: 'Choose another status or kind.' },
     notFound: {
       title: 'Nothing found',
@@ -62,13 +62,13 @@ export const supportConsole = {
       known: { label: 'Already a partner', text: 'This phone is already registered with the company.' },
       mistaken: {
         label: 'Wrong details',
-        text: 'The details have a mistake. Check them and send a new request.',
+        text: 'Some details are incorrect. Check them and send a new request.',
       },
     },
   },
   request: {
     title: 'Request',
-    gone: { title: 'This request is gone', text: 'It was erased, or its storage period has ended.' },
+    gone: { title: 'This request is gone', text: 'It was erased, or its retention period has ended.' },
     erased: 'Consent withdrawn {{date}}',
     fields: {
       name: 'Full name',
@@ -98,11 +98,11 @@ export const supportConsole = {
     consentBySponsor: 'The sponsor attests that the candidate agreed',
     consentByApplicant: 'The sender ticked the consent box',
     consentText: { ru: 'Text version {{version}}, in Russian', en: 'Text version {{version}}, in English' },
-    statement: 'Beside the tick',
+    statement: 'Checkbox text',
   },
   delivery: {
-    mail: { sending: 'The mail is not confirmed yet', sent: 'Mail sent', failed: 'The mail was not sent' },
-    sms: { sending: 'The SMS is not confirmed yet', sent: 'SMS sent', failed: 'The SMS was not sent' },
+    mail: { sending: 'Email not confirmed yet', sent: 'Email sent', failed: 'The email was not sent' },
+    sms: { sending: 'SMS not confirmed yet', sent: 'SMS sent', failed: 'The SMS was not sent' },
     told: 'Told by phone',
     toldQuestion: {
       title: 'Does the applicant know the answer?',
@@ -119,21 +119,24 @@ export const supportConsole = {
   },
   erase: {
     title: 'Erase a person’s data',
-    text: 'Removes everything held under a phone: requests, consent records and the account, with its chats and invitations. Do it only on that person’s own demand.',
+    text: 'Removes everything linked to a phone number: requests, consent records and the account, with its chats and invitations. Do it only at that person’s request.',
     phone: 'The person’s phone',
     action: 'Erase',
     question: {
-      title: 'Erase {{phone}}?',
-      text: 'Everything held under this phone is removed for good.',
+      title: 'Erase all data for {{phone}}?',
+      account: 'Account: {{name}}',
+      requests: 'Requests: {{names}}',
+      noMatch: 'There is no account or request with this number. Check it for a typo.',
+      text: 'Everything linked to this number will be removed for good.',
       action: 'Erase for good',
     },
-    done: 'Nothing is held under {{phone}} now',
+    done: 'No data is stored for {{phone}} any more',
   },
   letter: {
     subject: {
-      processed: 'Your request is processed',
+      processed: 'Your request has been processed',
       link: 'Your registration link',
-      rejected: 'Your request is rejected',
+      rejected: 'Your request was declined',
     },
     greeting: 'Hello, {{name}}!',
     lead: {
@@ -141,7 +144,7 @@ export const supportConsole = {
       link: 'Here is your personal link. Open it to register on the company’s site:',
       rejected: 'We are sorry: support has rejected your registration request.',
     },
-    signature: 'Support of the team “{{team}}”',
+    signature: '{{team}} team support',
     sms: 'Your registration link:',
   },
 };

@@ -18,7 +18,7 @@ export const fieldFaults: Record<FieldFault, string> = {
   emailDots: 'The address has an extra dot',
   emailNoZone: 'The part after @ needs a dot, as in name@example.com',
   emailMixedAlphabets: 'The address mixes Russian and Latin letters. Type it again',
-  partnerIdInvalid: 'An ID has only letters, digits and hyphens',
+  partnerIdInvalid: 'Enter an ID like 7001234 or RU-17, or leave the field empty',
   pinMissing: 'Confirm the place on the map',
   pointInvalid: 'Enter latitude and longitude, like 55.7963, 49.1088',
   urlInvalid: 'Enter a link like https://example.com/page',

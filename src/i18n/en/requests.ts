@@ -27,9 +27,9 @@ export const requests = {
     phone: 'Phone',
     email: 'Email (optional)',
     emailHint: {
-      register: 'We send the answer there too',
-      selfLink: 'The link comes by mail, or by SMS if this is empty',
-      firstLine: 'The candidate gets the answer there',
+      register: 'We will also email you the answer',
+      selfLink: 'The link comes by email, or by SMS if this is empty',
+      firstLine: 'We will email the answer to the candidate',
     },
     country: 'Country',
     searchCountry: 'Search countries',
@@ -40,8 +40,8 @@ export const requests = {
     sponsorPartnerId: 'Sponsor ID (optional)',
     sponsorHint: 'The ID of the partner who invited you',
     draftRestored: 'We kept what you typed earlier.',
-    startOver: 'Clear the form',
-    clearQuestion: { title: 'Clear the form?', text: 'Everything typed in it will be removed.' },
+    startOver: 'Discard the draft',
+    clearQuestion: { title: 'Discard the draft?', text: 'What you typed and did not send will be removed.' },
     offline: 'You are offline. The form is kept as a draft.',
   },
   sent: {
@@ -51,7 +51,7 @@ export const requests = {
     check: 'Support checks the details and may call to confirm them.',
     act: {
       register: 'Support registers you with the company.',
-      selfLink: 'You get your personal link by mail, or by SMS if you gave no email.',
+      selfLink: 'You get your personal link by email, or by SMS if you gave no email.',
       firstLine: 'Support registers the candidate in your first line.',
     },
     follow: 'The answer appears in My Requests.',

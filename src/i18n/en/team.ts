@@ -36,7 +36,7 @@ export const team = {
     revoke: 'Revoke',
     revokeQuestion: {
       title: 'Revoke this invitation?',
-      text: 'The link stops working for good. Requests already sent through it stay.',
+      text: 'The link will stop working for good. Requests already sent through it stay.',
     },
     revoked: 'Invitation revoked',
   },
@@ -54,7 +54,7 @@ export const team = {
     heading: 'Enter your code',
     text: 'It is in the message from the partner who invited you. You can paste the whole link too.',
     label: 'Code or link',
-    hint: '10 letters and digits, in any case',
+    hint: '10 letters and digits, not case-sensitive',
     length: 'A code has exactly 10 letters and digits',
     alphabet: 'A code has Latin letters and digits, and never 0, O, 1, I or L',
     open: 'Continue',
@@ -129,6 +129,9 @@ export const team = {
     decline: 'Not my sponsor',
     remove: 'Remove sponsor',
     leave: 'Leave',
+    declineTitle: 'Decline this sponsor?',
+    declineAction: 'Decline',
+    declined: 'Sponsor declined',
     leaveQuestion: {
       title: 'Leave this first line?',
       text: '{{name}} will no longer see you in their first line. Your registration with the company and your chats stay as they are.',
@@ -145,7 +148,7 @@ export const team = {
     openApp: 'Open in the app',
     typeCode: 'Or enter this code under Registration:',
     expiredWhileOpen: 'Everything you typed is kept. You can send it without the invitation.',
-    follow: 'If you gave an email, the answer comes there too.',
+    follow: 'If you gave an email, we will send the answer there.',
     unofficial: 'Unofficial app of the independent partner team {{team}}',
     missing: {
       title: 'Page not found',
@@ -159,7 +162,7 @@ export const team = {
       },
       byMail: {
         title: 'Without the app',
-        body: 'Write to {{operatorEmail}} and give the phone number that you used. {{operatorName}} then erases what is held under it.',
+        body: 'Write to {{operatorEmail}} and give the phone number that you used. {{operatorName}} then erases everything linked to it.',
       },
     },
   },
@@ -169,5 +172,6 @@ export const teamRefusals: Record<TeamRefusal, string> = {
   invitationExpired: 'Invitation expired',
   partnerIdMissing: 'Add your partner ID in Profile',
   ownSponsor: 'You cannot be in your own first line',
+  sponsorCycle: 'This partner is in your own team, and so cannot be your sponsor.',
   alreadySponsored: 'You already have a sponsor. Remove them under First line, then try again.',
 };

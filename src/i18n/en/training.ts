@@ -48,7 +48,7 @@ export const training = {
     publish: 'Publish',
     published: 'Post published',
     saved: 'Post saved',
-    deleteQuestion: { title: 'Delete this post?', text: '“{{title}}” goes from everyone’s feed.' },
+    deleteQuestion: { title: 'Delete this post?', text: '“{{title}}” will be removed from everyone’s feed.' },
     deleted: 'Post deleted',
     offline: 'You are offline. What you type is kept as a draft.',
   },

@@ -35,6 +35,8 @@ export const web = {
     action: 'Open',
   },
   download: {
+    started: 'Downloading',
+    needsBrowser: 'To download this file, open the page in your browser.',
     title: 'Download in the browser?',
     action: 'Download',
     text: 'Files cannot be saved from here. The site may ask you to log in again there.',

@@ -57,6 +57,8 @@ export const businessChats: Translated<typeof english.businessChats> = {
     text: '{{name}} больше не увидит этот чат. Сообщения участника останутся.',
     confirm: 'Исключить',
     done: 'Участник исключён',
+    lastMember:
+      'В чате должно быть хотя бы двое. Чтобы исключить этого участника, добавьте другого или удалите чат.',
   },
   leave: {
     action: 'Выйти из чата',

@@ -44,6 +44,8 @@ export const chat: Translated<typeof english.chat> = {
     requests: 'Заявки',
     resolve: 'Решено',
     reopen: 'Возобновить',
+    replyFailed: 'Ваш ответ не отправлен.',
+    openChat: 'Открыть чат',
     resolvedToast: 'Вопрос решён. Новое сообщение снова откроет чат.',
     reopenedToast: 'Чат снова открыт',
     empty: {

@@ -17,7 +17,7 @@ export const supportConsole: Translated<typeof english.supportConsole> = {
     shelves: {
       all: 'Все',
       pending: 'Ожидают',
-      undelivered: 'Ответ не ушёл',
+      undelivered: 'Ответ не доставлен',
       processed: 'Обработаны',
       rejected: 'Отклонены',
       withdrawn: 'Отозваны',
@@ -35,7 +35,7 @@ export const supportConsole: Translated<typeof english.supportConsole> = {
     title: { processed: 'Обработать заявку', rejected: 'Отклонить заявку' },
     action: { processed: 'Обработать', approved: 'Одобрить', rejected: 'Отклонить' },
     done: { processed: 'Заявка обработана', rejected: 'Заявка отклонена' },
-    undelivered: 'Решение сохранено, но отправить ответ не удалось. Заявка — в списке «Ответ не ушёл».',
+    undelivered: 'Решение сохранено, но отправить ответ не удалось. Заявка — в списке «Ответ не доставлен».',
     link: 'Ссылка для регистрации',
     note: 'Комментарий (необязательно)',
     reason: 'Причина',
@@ -115,7 +115,7 @@ export const supportConsole: Translated<typeof english.supportConsole> = {
     told: 'Сообщили по телефону',
     toldQuestion: {
       title: 'Кандидат уже знает ответ?',
-      text: 'Заявка исчезнет из списка «Ответ не ушёл».',
+      text: 'Заявка исчезнет из списка «Ответ не доставлен».',
       action: 'Да, знает',
     },
     again: 'Отправить ещё раз',
@@ -132,7 +132,10 @@ export const supportConsole: Translated<typeof english.supportConsole> = {
     phone: 'Телефон человека',
     action: 'Удалить',
     question: {
-      title: 'Удалить данные {{phone}}?',
+      title: 'Удалить данные по номеру {{phone}}?',
+      account: 'Аккаунт: {{name}}',
+      requests: 'Заявки: {{names}}',
+      noMatch: 'С этим номером нет ни аккаунта, ни заявок. Проверьте, нет ли опечатки.',
       text: 'Всё, что связано с этим телефоном, будет удалено безвозвратно.',
       action: 'Удалить навсегда',
     },

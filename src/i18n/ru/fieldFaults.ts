@@ -19,7 +19,7 @@ export const fieldFaults: Translated<typeof english.fieldFaults> = {
   emailDots: 'В адресе лишняя точка',
   emailNoZone: 'После @ нужна точка, как в name@example.com',
   emailMixedAlphabets: 'В адресе смешаны русские и латинские буквы. Наберите его заново',
-  partnerIdInvalid: 'В ID могут быть только буквы, цифры и дефис',
+  partnerIdInvalid: 'Введите ID вида 7001234 или RU-17 либо оставьте поле пустым',
   pinMissing: 'Подтвердите место на карте',
   pointInvalid: 'Введите широту и долготу, например 55.7963, 49.1088',
   urlInvalid: 'Введите ссылку вида https://example.com/page',

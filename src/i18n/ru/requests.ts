@@ -31,9 +31,9 @@ export const requests: Translated<typeof english.requests> = {
     phone: 'Телефон',
     email: 'Почта (необязательно)',
     emailHint: {
-      register: 'Пришлём ответ и туда',
+      register: 'Продублируем ответ на почту',
       selfLink: 'Ссылка придёт на почту, а без неё — в СМС',
-      firstLine: 'Туда кандидату придёт ответ',
+      firstLine: 'На эту почту кандидату придёт ответ',
     },
     country: 'Страна',
     searchCountry: 'Поиск страны',
@@ -44,8 +44,8 @@ export const requests: Translated<typeof english.requests> = {
     sponsorPartnerId: 'ID спонсора (необязательно)',
     sponsorHint: 'ID партнёра, который вас пригласил',
     draftRestored: 'Мы сохранили то, что вы ввели раньше.',
-    startOver: 'Очистить анкету',
-    clearQuestion: { title: 'Очистить анкету?', text: 'Всё, что в ней введено, будет удалено.' },
+    startOver: 'Удалить черновик',
+    clearQuestion: { title: 'Удалить черновик?', text: 'Всё, что вы ввели и не отправили, пропадёт.' },
     offline: 'Нет интернета. Анкета сохранится как черновик.',
   },
   sent: {

@@ -129,6 +129,9 @@ export const team: Translated<typeof english.team> = {
     decline: 'Нет, не мой',
     remove: 'Убрать спонсора',
     leave: 'Выйти',
+    declineTitle: 'Отклонить спонсора?',
+    declineAction: 'Отклонить',
+    declined: 'Спонсор отклонён',
     leaveQuestion: {
       title: 'Выйти из первой линии?',
       text: '{{name}} больше не будет видеть вас в своей первой линии. Регистрация в компании и чаты останутся как есть.',
@@ -145,7 +148,7 @@ export const team: Translated<typeof english.team> = {
     openApp: 'Открыть в приложении',
     typeCode: 'Или введите этот код в разделе «Регистрация»:',
     expiredWhileOpen: 'Всё, что вы ввели, сохранено. Заявку можно отправить и без приглашения.',
-    follow: 'Если вы указали почту, ответ придёт и туда.',
+    follow: 'Если вы указали почту, ответ придёт на неё.',
     unofficial: 'Неофициальное приложение независимой партнёрской команды «{{team}}»',
     missing: {
       title: 'Страница не найдена',
@@ -169,5 +172,6 @@ export const teamRefusals: typeof english.teamRefusals = {
   invitationExpired: 'Приглашение недействительно',
   partnerIdMissing: 'Укажите ID партнёра в профиле',
   ownSponsor: 'Нельзя записать себя в свою же первую линию',
+  sponsorCycle: 'Этот партнёр состоит в вашей команде и не может быть вашим спонсором.',
   alreadySponsored: 'У вас уже есть спонсор. Уберите его на вкладке «Первая линия» и попробуйте снова.',
 };

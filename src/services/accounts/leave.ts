@@ -1,6 +1,7 @@
 import { signOut as endAuthSession } from 'firebase/auth';
 
 import { resetPersonalStores } from '@/stores';
+import { removeStoredAuthUser } from '@/stores/authStorage';
 import { departuresStore, sessionStore } from '@/stores/session';
 import type { Parts } from '@/types/parts';
 
@@ -15,6 +16,7 @@ type ClearCookies = Parts['clearCookies'];
 /** The stores go last: while they still name an account, the next launch finishes an interrupted run. */
 async function clearDevice(clearCookies: ClearCookies): Promise<void> {
   await clearCookies();
+  await removeStoredAuthUser();
   await endAuthSession(backend().auth);
   resetPersonalStores();
   queryClient.clear();

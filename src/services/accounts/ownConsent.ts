@@ -53,7 +53,6 @@ export async function forgetWithdrawn(uid: string, heard: ConsentState | null): 
   const withdrawn = suspects.filter((purpose) => !state?.purposes[purpose]);
   if (withdrawn.length === 0 || sessionStore.getState().uid !== uid) return;
 
-  if (withdrawn.includes('supportChat')) dropSupportMessages();
   const agreed = { ...consentStore.getState().agreed };
   for (const purpose of withdrawn) delete agreed[purpose];
   consentStore.setState({ agreed });

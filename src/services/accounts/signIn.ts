@@ -7,7 +7,7 @@ import { sessionStore } from '@/stores/session';
 import { backend } from '../backend';
 import { call } from '../call';
 import { withinPatience } from '../patience';
-import { changeSession } from '../session';
+import { assertSessionRestored, changeSession } from '../session';
 
 /** Resolves to the instant from which another code may be asked for. */
 export async function sendCode(input: InputOf<'sendSignInCode'>): Promise<number> {
@@ -31,6 +31,7 @@ export function adoptGuestData(): Promise<unknown> {
 async function holdsGuestToken(): Promise<boolean> {
   const { auth } = backend();
   await auth.authStateReady();
+  assertSessionRestored();
   return Boolean(await auth.currentUser?.getIdToken());
 }
 
