@@ -122,15 +122,11 @@ service cloud.firestore {
           .data.purposes.supportChat == 1;
       }
 
-      function isWording(value, most) {
-        return value is string && value.size() <= most && value.trim().size() > 0;
-      }
-
       allow get: if isThread()
         ? isOwnThread() || isSupport()
         : (resource == null ? isPartner() : isMemberOf(resource.data));
       allow list: if isMemberOf(resource.data) || (resource.data.kind == 'support' && isSupport());
-      allow update: if ownsChat() && changesOnly(['title']) && isWording(request.resource.data.title, 80);
+      allow update: if ownsChat() && changesOnly(['title']) && isTextUpTo(request.resource.data.title, 80);
       allow delete: if ownsChat();
 
       match /messages/{clientId} {
@@ -141,7 +137,7 @@ service cloud.firestore {
           && isUser(request.resource.data.senderId)
           && request.resource.data.fromSupport == answersThread()
           && request.resource.data.sentAt == request.time
-          && isWording(request.resource.data.text, 2000);
+          && isTextUpTo(request.resource.data.text, 2000);
       }
 
       function movesOwnMarker(uid) {
@@ -179,15 +175,11 @@ service cloud.firestore {
 
     // A code is checked by the functions: holding one opens no document.
     match /invitations/{code} {
-      function isLabel(label) {
-        return label == null || (label is string && label.size() > 0 && label.size() <= 60);
-      }
-
       allow read: if isUser(resource.data.ownerId);
       allow update: if isUser(resource.data.ownerId)
         && changesOnly(['revoked', 'label'])
         && request.resource.data.revoked in [true, resource.data.revoked]
-        && isLabel(request.resource.data.label);
+        && (request.resource.data.label == null || isTextUpTo(request.resource.data.label, 60));
     }
 
     match /firstLine/{id} {

@@ -4,26 +4,17 @@ import type { RegistrationRequest } from '@/domain/requests/request';
 import { findUid } from '../../functions/src/accounts/authUsers';
 import { db, entityOf } from '../../functions/src/common/firebase';
 import { findUser } from '../../functions/src/console/findPerson';
+import { findGuestUids } from '../../functions/src/privacy/findGuestUids';
 
 async function findAll<Entity>(collection: string, field: string, value: string): Promise<Entity[]> {
   const { docs } = await db().collection(collection).where(field, '==', value).get();
   return docs.map((found) => entityOf<Entity>(found));
 }
 
-/** An account, or a guest who also sent other phones, may have filled the form in for someone else. */
-async function isGuestWithOnly(uid: string, phone: string): Promise<boolean> {
-  if (await findUser(uid)) return false;
-  const sent = await findAll<RegistrationRequest>('registrationRequests', 'submittedBy', uid);
-  return sent.every((request) => request.erasedAt || request.phone === phone);
-}
-
 /** A person's grants and withdrawals, oldest first: under their phone, their account and their guest sessions. */
 export async function consentHistory(phone: string): Promise<ConsentEvent[]> {
   const requests = await findAll<RegistrationRequest>('registrationRequests', 'phone', phone);
-  const subjects = [phone, await findUid(phone)];
-  for (const uid of new Set(requests.map(({ submittedBy }) => submittedBy))) {
-    if (uid && (await isGuestWithOnly(uid, phone))) subjects.push(uid);
-  }
+  const subjects = [phone, await findUid(phone), ...(await findGuestUids(phone))];
   const found = await Promise.all([
     ...subjects.map((subject) => (subject ? findAll<ConsentEvent>('consents', 'subject', subject) : [])),
     ...requests.map(({ id }) => findAll<ConsentEvent>('consents', 'recordId', id)),

@@ -18,11 +18,14 @@ const BYTE_ORDER_MARK = '\ufeff';
 /** An Excel that expects the other separator starts a cell inside a quoted text, so those places count too. */
 const FORMULA_START = /(^|[,;\t\r\n])[\s"]*(?=[=+\-@＝＋－＠])/g;
 /** Excel drops leading zeros, rounds long numbers, and reads "12-05" as a date and "1E5" as 100000. */
-const SPOILED_AS_NUMBER = /^(?=(0\d+|\d{12,}|\d+([-./:E]\d+)+)$)/i;
+const ALTERED_BY_EXCEL = /^(0\d+|\d{12,}|\d+([-./:E]\d+)+)$/i;
 
 function writeCell(cell: Cell, timeZone: string): string {
   if (cell === null) return '';
-  if (typeof cell === 'string') return cell.replace(FORMULA_START, "$&'").replace(SPOILED_AS_NUMBER, "'");
+  if (typeof cell === 'string') {
+    // ALTERED_BY_EXCEL admits no quote or operator outside the string constant.
+    return ALTERED_BY_EXCEL.test(cell) ? `="${cell}"` : cell.replace(FORMULA_START, "$&'");
+  }
   if ('instant' in cell)
     return cell.instant === null ? '' : new Date(cell.instant).toLocaleString('sv', { timeZone });
   // A constant is the one form in which Excel shows a plus and digits as they are.

@@ -17,7 +17,7 @@ function faultOf(address: string): FieldFault | null {
   if (/^\.|\.\.|\.@|@\./.test(address)) return 'emailDots';
   const labels = domain.split('.');
   if (labels.length < 2) return 'emailNoZone';
-  if ([local, ...labels].some(mixesAlphabets)) return 'emailMixedAlphabets';
+  if ([local, domain].some(mixesAlphabets)) return 'emailMixedAlphabets';
   const wellFormed =
     LOCAL_PART.test(local) &&
     labels.every((label) => DOMAIN_LABEL.test(label) && !label.endsWith('-')) &&

@@ -52,8 +52,10 @@ function readPartnerId(typed: string): Reading {
     .normalize('NFKC')
     .replace(/\p{Pd}/gu, '-')
     .replaceAll(' ', '')
-    .toUpperCase();
-  return /^[\p{L}\p{N}][\p{L}\p{N}-]*$/u.test(value) ? { value } : { fault: 'partnerIdInvalid' };
+    .toUpperCase()
+    .replace(/^(ID|NO\.?)(?=\d)/, '');
+  const isValid = /^[\p{L}\p{N}][\p{L}\p{N}-]*$/u.test(value) && /\d/.test(value);
+  return isValid ? { value } : { fault: 'partnerIdInvalid' };
 }
 
 export const lineField = (max: number): StringSchema<string> =>

@@ -17,6 +17,7 @@ const MOST_DIGITS = 18;
 const SHORTEST_BARE_INTERNATIONAL = 11;
 /** Ukraine, the Caucasus and Central Asia: likelier here than a Russian number two digits too long. */
 const NEIGHBOURS_NUMBER = /^(380|99[24568])\d{9}$/;
+const RUSSIAN_MOBILE = /^[78]9\d{9}$/;
 
 function validNumber(text: string, country?: CountryCode): PhoneNumber | undefined {
   const number = parsePhoneNumberFromString(text, country);
@@ -60,6 +61,18 @@ export function readPhone(typed: string, countryCode: string = HOME_COUNTRY): Re
   if (/\d[\s,(]*(доб|вн|ext|x|#)\D*\d/i.test(text)) return { fault: 'phoneExtension' };
   if (!digits || /\d[^\d\p{L}]*\p{L}\D*\d/u.test(text)) return { fault: 'phoneInvalid' };
 
+  const usesCallingCode7 = getCountryCallingCode(country) === '7';
+  // After a separated prefix, 9 digits are too few, although all 10 can form another valid number.
+  if (usesCallingCode7 && digits.length === 10 && /^\D*[78][\s(.-]/.test(text))
+    return { fault: 'phoneShort' };
+  // A Russian mobile number typed abroad can also form a valid local landline number.
+  if (
+    RUSSIAN_MOBILE.test(digits) &&
+    !/^\D*\+/.test(text) &&
+    !isMobile(validNumber(digits, country)?.number ?? '')
+  ) {
+    return { value: `+7${digits.slice(1)}` };
+  }
   // "+8 912…" is the Russian trunk prefix with a stray plus: no country's code is 8 or 89.
   const plus = /^\D*\+(?!8[\s(9-])/.test(text);
   // Where lengths vary, a mobile number behind its own country's code also spells some long landline.

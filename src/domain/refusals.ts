@@ -10,6 +10,7 @@ import type { TrainingRefusal } from './training/contracts';
 export type CommonRefusal =
   | 'invalidInput'
   | 'inputTooLarge'
+  | 'idempotencyKeyConflict'
   | 'consentMissing'
   | 'consentOutdated'
   | 'noSession'

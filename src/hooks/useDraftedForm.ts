@@ -28,8 +28,12 @@ export function useDraftedForm<Values extends object, Input>(
 
   const { values } = form;
   useEffect(() => {
-    if (JSON.stringify(values) === JSON.stringify(blank)) dropDraft(draftId);
-    else saveDraft(draftId, values);
+    // Unchanged fields are not saved, so a restored draft does not revert another user's edit of them.
+    const changedEntries = Object.entries(values).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(blank[name as keyof Values]),
+    );
+    if (changedEntries.length === 0) dropDraft(draftId);
+    else saveDraft(draftId, Object.fromEntries(changedEntries));
   }, [blank, draftId, values]);
 
   return {

@@ -3,9 +3,10 @@ import { useState } from 'react';
 
 import { CONSENT_VERSION } from '@/domain/consent/consent';
 import type { Envelope, Receipt } from '@/domain/submissions';
+import { sendIdempotently } from '@/services/sendIdempotently';
 import { ensureSession } from '@/services/session';
 import { deviceId } from '@/stores/device';
-import { forgetAttempt, idempotencyKey } from '@/stores/drafts';
+import { forgetAttempt } from '@/stores/drafts';
 
 import { type DraftedForm, useDraftedForm } from './useDraftedForm';
 import type { FormOptions } from './useForm';
@@ -43,25 +44,27 @@ export function useSubmissionForm<Values extends object, Input extends object>(
   const locale = useLocale();
   const consent = useConsentTick();
 
-  const sendOnce = (input: Input): Promise<Receipt> =>
-    send({
-      ...input,
-      key: idempotencyKey(draftId, [input, variant]),
-      deviceId: deviceId(),
-      consent: consent.checked,
-      consentVersion: CONSENT_VERSION,
-      locale,
-    });
+  const sendSubmission = (input: Input): Promise<Receipt> =>
+    sendIdempotently(draftId, [input, variant], (key) =>
+      send({
+        ...input,
+        key,
+        deviceId: deviceId(),
+        consent: consent.checked,
+        consentVersion: CONSENT_VERSION,
+        locale,
+      }),
+    );
 
   const form = useDraftedForm<Values, Input>(draftId, {
     ...options,
     send: async (input) => {
       await ensureSession();
-      const { status } = await sendOnce(input);
+      const { status } = await sendSubmission(input);
       // An earlier try was stored though its reply was lost, and has been closed since: this is a new one.
       if (status === 'withdrawn' || status === 'rejected') {
         forgetAttempt(draftId);
-        await sendOnce(input);
+        await sendSubmission(input);
       }
       onSent(input);
     },

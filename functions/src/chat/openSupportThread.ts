@@ -1,5 +1,5 @@
 import { supportThreadId } from '@/domain/chat/chat';
-import { noInputSchema } from '@/domain/chat/contracts';
+import { openThreadSchema } from '@/domain/chat/contracts';
 import { CONSENT_VERSION } from '@/domain/consent/consent';
 
 import { type Callable, callable } from '../common/callable';
@@ -16,7 +16,7 @@ export const openSupportThread = (): Callable<'openSupportThread'> =>
   callable({
     name: 'openSupportThread',
     access: 'session',
-    schema: noInputSchema,
+    schema: openThreadSchema,
     handle: async (_input, { uid, user, address }) => {
       if (!(await allowAttempt('openSupportThread', address, HOURLY_THREADS_PER_ADDRESS))) {
         throw refusal('tooManyAttempts');

@@ -1,6 +1,6 @@
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 
-import type { ConsentPurpose } from '@/domain/consent/consent';
+import { CONSENT_VERSION, type ConsentPurpose } from '@/domain/consent/consent';
 import type { Locale } from '@/domain/locale';
 
 import { db } from '../common/firebase';
@@ -30,7 +30,8 @@ export function recordConsent(transaction: Transaction, grant: Grant, eventId?: 
     at,
     agreedOnDeviceAt: agreedOnDeviceAt === undefined ? null : Timestamp.fromMillis(agreedOnDeviceAt),
   });
-  if ('uid' in subject) {
+  // A grant for an earlier version is evidence only, and must not lower the stored version.
+  if ('uid' in subject && version === CONSENT_VERSION) {
     const state = { purposes: { [purpose]: version }, updatedAt: at };
     transaction.set(db().doc(`consentStates/${subject.uid}`), state, { merge: true });
   }

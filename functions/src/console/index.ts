@@ -5,7 +5,9 @@ import type { FunctionsFor } from '../common/functionsFor';
 import { decideRequest } from './decideRequest';
 import { describeRequest } from './describeRequest';
 import { eraseByPhone } from './eraseByPhone';
+import { getAccountPhone } from './getAccountPhone';
 import { markAnswerTold } from './markAnswerTold';
+import { previewErasure } from './previewErasure';
 import { resendAnswer } from './resendAnswer';
 
 export function consoleFunctions(dependencies: Dependencies): FunctionsFor<ConsoleCallables> {
@@ -14,6 +16,8 @@ export function consoleFunctions(dependencies: Dependencies): FunctionsFor<Conso
     resendAnswer: resendAnswer(dependencies),
     markAnswerTold: markAnswerTold(dependencies),
     describeRequest: describeRequest(),
+    getAccountPhone: getAccountPhone(),
+    previewErasure: previewErasure(),
     eraseByPhone: eraseByPhone(dependencies),
   };
 }

@@ -22,7 +22,9 @@ function answerFailure(view: View, path: string, invitation: FoundInvitation | n
   const { visit, t } = view;
   const text = t('common.failure.kept');
   if (error instanceof HttpsError) {
-    const { reason, fields: faults } = error.details as RefusalDetails;
+    const { reason, fields } = error.details as RefusalDetails;
+    // A fault on `key` makes the form render a new one.
+    const faults = reason === 'idempotencyKeyConflict' ? { key: 'invalid' } : fields;
     if (reason === 'invitationExpired') return answerExpired(view, path);
     return formPage(view, {
       path,

@@ -1,4 +1,9 @@
-import { type QueryDocumentSnapshot, Timestamp, type WriteBatch } from 'firebase-admin/firestore';
+import {
+  type DocumentData,
+  type QueryDocumentSnapshot,
+  Timestamp,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 
 import type { Team } from '@/domain/settings';
 import type { SubmissionCollection } from '@/domain/submissions';
@@ -13,6 +18,19 @@ interface Keeping {
   blank: object;
   /** Whether the submission holds another person's data, and so stays. */
   isForAnother?: (submission: QueryDocumentSnapshot) => boolean;
+}
+
+/** The update that clears `blankFields` on a submission and withdraws it if it is pending. */
+export function buildErasureUpdate(
+  team: Team,
+  submission: QueryDocumentSnapshot,
+  blankFields: object,
+): DocumentData {
+  const withdrawal = submission.get('status') === 'pending' && {
+    status: 'withdrawn',
+    expireAt: expiryFromNow(team),
+  };
+  return { ...blankFields, ...withdrawal, deviceId: '', note: null, erasedAt: Timestamp.now() };
 }
 
 type Change = (batch: WriteBatch, submission: QueryDocumentSnapshot) => void;
@@ -30,17 +48,7 @@ export function submissionKeeper(
     withdrawConsent: (uid) =>
       changeAllOf(uid, (batch, submission) => {
         if (isForAnother?.(submission) || submission.get('erasedAt')) return;
-        const closing = submission.get('status') === 'pending' && {
-          status: 'withdrawn',
-          expireAt: expiryFromNow(team),
-        };
-        batch.update(submission.ref, {
-          ...blank,
-          ...closing,
-          deviceId: '',
-          note: null,
-          erasedAt: Timestamp.now(),
-        });
+        batch.update(submission.ref, buildErasureUpdate(team, submission, blank));
       }),
     deleteAccount: (uid) =>
       changeAllOf(uid, (batch, submission) => {

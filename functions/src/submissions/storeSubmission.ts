@@ -60,7 +60,7 @@ export async function storeSubmission(team: Team, submission: Submission): Promi
     const earlier = await transaction.get(record);
     if (earlier.exists) {
       const sameSender = earlier.get('deviceId') === deviceId && earlier.get('submittedBy') === caller.uid;
-      return sameSender ? { id: key, status: earlier.get('status') } : 'invalidInput';
+      return sameSender ? { id: key, status: earlier.get('status') } : 'idempotencyKeyConflict';
     }
 
     const day = calendarDay(now.toMillis(), team.timeZone);

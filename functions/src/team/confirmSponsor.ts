@@ -4,7 +4,7 @@ import { tieIdSchema } from '@/domain/team/contracts';
 import { type Callable, callable } from '../common/callable';
 import { db } from '../common/firebase';
 import { refusal } from '../common/refusal';
-import { linkAccount, readSponsorships } from './ties';
+import { isUplineOf, linkAccount, readSponsorships } from './ties';
 
 export const confirmSponsor = (): Callable<'confirmSponsor'> =>
   callable({
@@ -14,9 +14,11 @@ export const confirmSponsor = (): Callable<'confirmSponsor'> =>
     handle: async ({ id }, { user }) => {
       const refused = await db().runTransaction<RefusalReason | null>(async (transaction) => {
         const sponsorships = await readSponsorships(user.phone, transaction);
-        if (!sponsorships.some((one) => one.id === id)) return 'notFound';
+        const offer = sponsorships.find((sponsorship) => sponsorship.id === id);
+        if (!offer) return 'notFound';
         const current = sponsorships.find(({ status }) => status === 'joined');
         if (current) return current.id === id ? null : 'alreadySponsored';
+        if (await isUplineOf(transaction, user.id, offer.sponsorUid)) return 'sponsorCycle';
         linkAccount(transaction, id, user);
         return null;
       });

@@ -10,7 +10,7 @@ import { refusal } from '../common/refusal';
 import { inTurn } from './inTurn';
 import { findInvitation, reserveUse } from './invitations';
 import { shownName } from './sponsor';
-import { addTie, linkAccount, readSponsorships, type Tie } from './ties';
+import { addTie, isUplineOf, linkAccount, readSponsorships, type Tie, tiesOf } from './ties';
 
 export const joinFirstLine = (): Callable<'joinFirstLine'> =>
   callable({
@@ -38,13 +38,18 @@ export const joinFirstLine = (): Callable<'joinFirstLine'> =>
         const sponsorships = await readSponsorships(user.phone, transaction);
         const current = sponsorships.find(({ status }) => status === 'joined');
         if (current) return current.sponsorUid === sponsor.uid ? null : 'alreadySponsored';
-        const spend = await reserveUse(transaction, invitation.code, now);
-        if (!spend) return 'invitationExpired';
-
-        spend();
-        const offered = sponsorships.find(({ sponsorUid }) => sponsorUid === sponsor.uid);
-        if (offered) linkAccount(transaction, offered.id, user);
-        else addTie(transaction, tie, now);
+        if (await isUplineOf(transaction, uid, sponsor.uid)) return 'sponsorCycle';
+        const { docs } = await transaction.get(tiesOf(user.phone).where('sponsorUid', '==', sponsor.uid));
+        const existingTie = docs.find((doc) => doc.get('status') !== 'rejected');
+        const countUse = await reserveUse(transaction, invitation.code, now);
+        if (!countUse) return 'invitationExpired';
+        // A person who is already listed through a request is linked, and not counted again.
+        if (existingTie) {
+          linkAccount(transaction, existingTie.id, user);
+        } else {
+          countUse();
+          addTie(transaction, tie, now);
+        }
         return null;
       };
       const refused = await inTurn(invitation.code, () => db().runTransaction(join));

@@ -21,7 +21,7 @@ const entersFirstLine =
   async (transaction, now) => {
     // The id is the client's key, and a tie can outlive the request that made it.
     const taken = (await transaction.get(db().doc(`firstLine/${tie.id}`))).exists;
-    return taken ? 'invalidInput' : () => addTie(transaction, tie, now);
+    return taken ? 'idempotencyKeyConflict' : () => addTie(transaction, tie, now);
   };
 
 /** Stores a request, its pending row in the sponsor's first line and an invitation's use in one transaction. */

@@ -72,3 +72,15 @@ export async function readSponsorships(phone: string, transaction?: Transaction)
   const { docs } = await (transaction?.get(query) ?? query.get());
   return docs.map((found) => entityOf<Sponsorship>(found));
 }
+
+/** Whether `uid` is above `partnerUid` in the chain of confirmed sponsors. */
+export async function isUplineOf(
+  transaction: Transaction,
+  uid: string,
+  partnerUid: string,
+): Promise<boolean> {
+  const rows = await transaction.get(db().collection('firstLine').where('uid', '==', partnerUid).limit(1));
+  const sponsorUid: string | undefined = rows.docs[0]?.get('sponsorUid');
+  if (!sponsorUid) return false;
+  return sponsorUid === uid || isUplineOf(transaction, uid, sponsorUid);
+}

@@ -45,7 +45,8 @@ export async function changePost(team: Team, { id, agentUid, action, fields }: P
     const [, stored, recorded] = await transaction.getAll(feed, target, record);
     const before = stored?.data();
     // The record outlives the post, so a late retry does not bring back a deleted one.
-    if (action === 'published' && (before || recorded?.exists)) return null;
+    if (action === 'published' && !before && recorded?.exists) return 'idempotencyKeyConflict';
+    if (action === 'published' && before) return null;
     if (action !== 'published' && !before) return action === 'edited' ? 'notFound' : null;
 
     const others = (await readLatest(transaction)).filter((post) => post.id !== id);

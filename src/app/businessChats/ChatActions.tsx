@@ -24,7 +24,7 @@ export function ChatActions({ chat }: ChatActionsProps): ReactElement {
   const { leave, erase } = useChatExits(chat);
   const [renaming, setRenaming] = useState(false);
   const members = chat.memberIds.length;
-  const working = <ActivityIndicator aria-label={t('common.loading')} color={colors.danger} />;
+  const working = <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.danger} />;
   return (
     <Card flush>
       {owns && (

@@ -7,6 +7,7 @@ import { Avatar } from '@/components/Avatar';
 import { Awaiting } from '@/components/Awaiting';
 import { Copy } from '@/components/Copy';
 import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
 import { SectionTitle } from '@/components/SectionTitle';
 import { membersOf, MIN_MEMBERS, type Person } from '@/domain/businessChats/businessChat';
 import { useBlockedIds } from '@/hooks/businessChats/useBlocking';
@@ -88,6 +89,9 @@ export function ChatDetailsScreen({ route }: ScreenProps<'ChatDetails'>): ReactE
         <Sheet title={selected.name} onClose={close}>
           {chat.ownerId === uid && members.length > MIN_MEMBERS && (
             <RemoveButton chatId={chat.id} person={selected} onDone={close} />
+          )}
+          {chat.ownerId === uid && members.length === MIN_MEMBERS && (
+            <Notice text={t('businessChats.remove.lastMember')} />
           )}
           <BlockButton person={selected} onDone={close} />
         </Sheet>

@@ -6,6 +6,7 @@ import { TextField } from '@/components/TextField';
 import type { BusinessChat } from '@/domain/businessChats/businessChat';
 import { useRenameForm } from '@/hooks/businessChats/useChatForms';
 
+import { DraftNotice } from '../registration/DraftNotice';
 import { FormFailure } from '../shell/FormFailure';
 import { Sheet } from '../shell/Sheet';
 
@@ -19,6 +20,7 @@ export function RenameSheet({ chat, onClose }: RenameSheetProps): ReactElement {
   const form = useRenameForm(chat, onClose);
   return (
     <Sheet title={t('businessChats.details.rename')} onClose={onClose}>
+      <DraftNotice form={form} />
       <TextField
         autoFocus
         label={t('businessChats.title')}

@@ -22,7 +22,11 @@ export function HistoryStart({ history: { data, status, hasMore }, children }: H
   if (status === 'offline' || !online)
     return <Aside icon="cloud-offline-outline" text={t('chat.historyOffline')} />;
   return (
-    <ActivityIndicator aria-label={t('common.loading')} color={colors.brandText} style={styles.loading} />
+    <ActivityIndicator
+      accessibilityLabel={t('common.loading')}
+      color={colors.brandText}
+      style={styles.loading}
+    />
   );
 }
 

@@ -13,6 +13,7 @@ import { useInbox } from '@/hooks/chat/useInbox';
 import { useNow } from '@/hooks/team/useNow';
 import { useSession } from '@/hooks/useSession';
 
+import { FailedReplyNotices } from './FailedReplyNotices';
 import { askerName } from './threadTexts';
 
 const FILTERS = ['open', 'resolved'] as const;
@@ -63,12 +64,15 @@ export function InboxPane(): ReactElement {
     <LiveList
       live={threads}
       header={
-        <Chips
-          label={t('chat.inbox.filter')}
-          options={FILTERS.map((value) => ({ value, label: t(`chat.inbox.${value}`) }))}
-          selected={filter}
-          onSelect={setFilter}
-        />
+        <>
+          <Chips
+            label={t('chat.inbox.filter')}
+            options={FILTERS.map((value) => ({ value, label: t(`chat.inbox.${value}`) }))}
+            selected={filter}
+            onSelect={setFilter}
+          />
+          <FailedReplyNotices />
+        </>
       }
       renderItem={(thread) => <ThreadRow thread={thread} now={now} />}
       empty={

@@ -6,6 +6,7 @@ import { TextField } from '@/components/TextField';
 import type { SavedReply } from '@/domain/chat/savedReply';
 import { useReplyEditor } from '@/hooks/chat/useSavedReplies';
 
+import { DraftNotice } from '../registration/DraftNotice';
 import { FormFailure } from '../shell/FormFailure';
 
 interface ReplyFormProps {
@@ -19,6 +20,7 @@ export function ReplyForm({ reply, onDone }: ReplyFormProps): ReactElement {
   const { form, remove } = useReplyEditor(reply, onDone);
   return (
     <>
+      <DraftNotice form={form} />
       <TextField
         label={t('chat.replies.name')}
         enterKeyHint="next"

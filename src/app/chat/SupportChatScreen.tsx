@@ -9,6 +9,7 @@ import { StatePanel } from '@/components/StatePanel';
 import { OWN_THREAD } from '@/domain/chat/chat';
 import { useConversation } from '@/hooks/chat/useConversation';
 import { useThread } from '@/hooks/chat/useThread';
+import { useIsAgent } from '@/hooks/console/useIsAgent';
 import { useContactConsent } from '@/hooks/useContactConsent';
 import { useLocale } from '@/hooks/useLocale';
 import { colors, space } from '@/styles/theme';
@@ -17,6 +18,7 @@ import { formatDate } from '@/utils/dates';
 import type { ScreenProps } from '../routes';
 import { Screen } from '../shell/Screen';
 import { ChatView } from './ChatView';
+import { ThreadBar } from './ThreadBar';
 import { agentName } from './threadTexts';
 
 export function SupportChatScreen({ navigation }: ScreenProps<'SupportChat'>): ReactElement {
@@ -25,6 +27,7 @@ export function SupportChatScreen({ navigation }: ScreenProps<'SupportChat'>): R
   const conversation = useConversation(OWN_THREAD);
   const { data: thread } = useThread(OWN_THREAD);
   const { agreed, agree } = useContactConsent('supportChat');
+  const isAgent = useIsAgent();
   return (
     <Screen
       title={t('chat.support.title')}
@@ -39,6 +42,7 @@ export function SupportChatScreen({ navigation }: ScreenProps<'SupportChat'>): R
         />
       }
     >
+      {isAgent && thread && <ThreadBar thread={thread} newestId={conversation.history.data?.[0]?.id} />}
       <ChatView
         conversation={conversation}
         authorOf={(line) => (line.fromSupport ? agentName(thread, line, t) : null)}

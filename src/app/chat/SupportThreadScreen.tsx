@@ -5,6 +5,7 @@ import { Awaiting } from '@/components/Awaiting';
 import { Button } from '@/components/Button';
 import { Aside } from '@/components/chat/Aside';
 import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
 import { StatePanel } from '@/components/StatePanel';
 import { useConversation } from '@/hooks/chat/useConversation';
 import { addToDraft } from '@/hooks/chat/useMessageDraft';
@@ -41,6 +42,19 @@ export function SupportThreadScreen({ navigation, route }: ScreenProps<'SupportT
       <Button label={t('common.close')} onPress={navigation.goBack} />
     </StatePanel>
   );
+  // The thread was deleted with replies still in the outbox. The agent can copy or delete them.
+  if (thread === null && conversation.lines.some(({ mark }) => mark === 'failed')) {
+    return (
+      <Screen title={t('chat.support.title')} layout="bare" offlineText={null}>
+        <ChatView
+          conversation={conversation}
+          authorOf={() => null}
+          empty={gone}
+          gate={<Notice title={t('chat.inbox.gone.title')} text={t('chat.inbox.gone.text')} />}
+        />
+      </Screen>
+    );
+  }
   if (!thread || live.error) {
     return (
       <Screen title={t('chat.support.title')}>{thread === null ? gone : <Awaiting live={live} />}</Screen>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { CountBadge } from '@/components/CountBadge';
 import { ListRow } from '@/components/ListRow';
-import { formatCount } from '@/domain/console/waiting';
+import { countBySection, formatCount } from '@/domain/console/waiting';
 import { useIsAgent } from '@/hooks/console/useIsAgent';
 import { useGlance } from '@/hooks/useGlance';
 
@@ -19,7 +19,7 @@ export function ConsoleCard(): ReactElement | null {
   const { waiting } = useGlance();
   if (!useIsAgent()) return null;
 
-  const busy = QUEUES.map((queue) => ({ queue, count: waiting?.[queue] ?? 0 })).filter(
+  const busy = QUEUES.map((queue) => ({ queue, count: waiting ? countBySection(waiting)[queue] : 0 })).filter(
     ({ count }) => count > 0,
   );
   const total = busy.reduce((sum, { count }) => sum + count, 0);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
 import { TopTabs } from '@/components/TopTabs';
+import { countBySection } from '@/domain/console/waiting';
 import { SECOND } from '@/domain/time';
 import { useIsAgent } from '@/hooks/console/useIsAgent';
 import { useWaiting } from '@/hooks/console/useWaiting';
@@ -25,7 +26,7 @@ export function ConsoleScreen({ navigation }: ScreenProps<'Console'>): ReactElem
   const { t } = useTranslation();
   const isAgent = useIsAgent();
   const waiting = useWaiting(RECOUNT_EVERY);
-  const counts: Partial<Record<Section, number>> = waiting ?? {};
+  const counts: Partial<Record<Section, number>> = waiting ? countBySection(waiting) : {};
   const [section, setSection] = useState<Section>('requests');
   return (
     <Screen

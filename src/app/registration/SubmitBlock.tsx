@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ConsentBox } from '@/components/ConsentBox';
+import { useGlance } from '@/hooks/useGlance';
 import type { SubmissionForm } from '@/hooks/useSubmissionForm';
 
 import { FormFailure } from '../shell/FormFailure';
@@ -20,13 +21,17 @@ export function SubmitBlock({
 }: SubmitBlockProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const toMyRequests = { label: t('requests.mine.title'), onPress: () => navigate('MyRequests') };
+  const { pendingRequest } = useGlance();
+  // A duplicate sent from the web page or another device is not listed in this user's My Requests.
+  const duplicateAction = pendingRequest
+    ? { label: t('requests.mine.title'), onPress: () => navigate('MyRequests') }
+    : { label: t('home.call.chat'), onPress: () => navigate('SupportChat') };
   return (
     <>
       <ConsentBox purpose={purpose} {...consent} />
       <FormFailure
         failure={failure}
-        action={failure?.reason === 'duplicateRequest' ? toMyRequests : undefined}
+        action={failure?.reason === 'duplicateRequest' ? duplicateAction : undefined}
       />
       <Button label={t('common.submit')} disabled={!consent.checked} busy={busy} onPress={submit} />
     </>

@@ -6,6 +6,7 @@ import { TextField } from '@/components/TextField';
 import type { Invitation } from '@/domain/team/invitation';
 import { useLabelForm } from '@/hooks/team/useInvitations';
 
+import { DraftNotice } from '../registration/DraftNotice';
 import { FormFailure } from '../shell/FormFailure';
 import { Sheet } from '../shell/Sheet';
 
@@ -19,6 +20,7 @@ export function LabelSheet({ invitation, onClose }: LabelSheetProps): ReactEleme
   const form = useLabelForm(invitation, onClose);
   return (
     <Sheet title={t('team.options.editLabel')} onClose={onClose}>
+      <DraftNotice form={form} />
       <TextField
         {...form.field('label')}
         label={t('team.options.label')}

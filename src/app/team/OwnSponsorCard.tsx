@@ -24,7 +24,7 @@ export function OwnSponsorCard({ sponsorship }: OwnSponsorCardProps): ReactEleme
         partnerId={sponsorship.sponsorPartnerId}
         trailing={
           removal.busy ? (
-            <ActivityIndicator aria-label={t('common.loading')} color={colors.brandText} />
+            <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.brandText} />
           ) : (
             <IconButton
               icon="person-remove-outline"

@@ -1,5 +1,6 @@
 import { object } from 'yup';
 
+import { consentFields } from '../consent/contracts';
 import { idField, lineField, paragraphsField } from '../fields';
 import { MAX_MESSAGE_LENGTH } from './chat';
 import type { SavedReply } from './savedReply';
@@ -7,6 +8,7 @@ import type { SavedReply } from './savedReply';
 const MAX_REPLY_TITLE = 60;
 
 export const noInputSchema = object({});
+export const openThreadSchema = object({ consentVersion: consentFields.consentVersion });
 export const chatIdSchema = object({ chatId: idField() });
 export const resolutionSchema = chatIdSchema.shape({ lastMessageId: idField() });
 export const replyIdSchema = object({ id: idField() });
@@ -17,7 +19,7 @@ export const replyTextSchema = object({
 export const savedReplySchema = replyTextSchema.concat(replyIdSchema);
 
 export interface ChatCallables {
-  openSupportThread: { input: object; output: null };
+  openSupportThread: { input: { consentVersion: number }; output: null };
   /** `lastMessageId` is the newest message that the agent has seen. */
   resolveThread: { input: { chatId: string; lastMessageId: string }; output: null };
   reopenThread: { input: { chatId: string }; output: null };

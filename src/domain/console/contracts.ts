@@ -33,6 +33,13 @@ export interface RequestPeople {
   decision: { agent: Person | null; at: number } | null;
 }
 
+/** What `eraseByPhone` would delete, so that an agent can detect a mistyped number. */
+export interface ErasurePreview {
+  accountName: string | null;
+  /** The distinct names on the phone's requests. */
+  applicantNames: string[];
+}
+
 export interface DeliveryReport {
   delivery: Delivery['state'] | null;
 }
@@ -42,6 +49,8 @@ export interface ConsoleCallables {
   resendAnswer: { input: InferType<typeof resendAnswerSchema>; output: DeliveryReport };
   markAnswerTold: { input: InferType<typeof requestIdSchema>; output: null };
   describeRequest: { input: InferType<typeof requestIdSchema>; output: RequestPeople };
+  getAccountPhone: { input: { uid: string }; output: { phone: string | null } };
+  previewErasure: { input: InferType<typeof eraseByPhoneSchema>; output: ErasurePreview };
   eraseByPhone: { input: InferType<typeof eraseByPhoneSchema>; output: null };
 }
 

@@ -12,3 +12,8 @@ export const MOST_COUNTED = 999;
 
 export const formatCount = (count: number): string =>
   count > MOST_COUNTED ? `${MOST_COUNTED}+` : String(count);
+
+/** A request whose answer is undelivered still needs an agent, so it counts with the pending ones. */
+export function countBySection(waiting: Waiting): Record<'requests' | 'chats' | 'offices', number> {
+  return { requests: waiting.requests + waiting.undelivered, chats: waiting.chats, offices: waiting.offices };
+}

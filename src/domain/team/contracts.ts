@@ -44,4 +44,5 @@ export interface TeamCallables {
   leaveSponsor: { input: { id: string }; output: null };
 }
 
-export type TeamRefusal = 'invitationExpired' | 'partnerIdMissing' | 'ownSponsor' | 'alreadySponsored';
+export type TeamRefusal =
+  'invitationExpired' | 'partnerIdMissing' | 'ownSponsor' | 'sponsorCycle' | 'alreadySponsored';

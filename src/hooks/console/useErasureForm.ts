@@ -1,14 +1,24 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { unbrokenPhone } from '@/components/accounts/unbrokenPhone';
 import { showToast } from '@/components/Toasts';
 import { useAsk } from '@/contexts/QuestionContext';
-import { eraseByPhoneSchema } from '@/domain/console/contracts';
+import { eraseByPhoneSchema, type ErasurePreview } from '@/domain/console/contracts';
 import { formatPhone } from '@/domain/phone';
 import { call } from '@/services/call';
 
 import { type Form, useForm } from '../useForm';
 import { recountWaiting } from './useWaiting';
+
+function describePreview({ accountName, applicantNames }: ErasurePreview, t: TFunction): string {
+  const lines: string[] = [];
+  if (accountName) lines.push(t('console.erase.question.account', { name: accountName }));
+  if (applicantNames.length > 0)
+    lines.push(t('console.erase.question.requests', { names: applicantNames.join(', ') }));
+  if (lines.length === 0) lines.push(t('console.erase.question.noMatch'));
+  return `${lines.join('\n')}\n\n${t('console.erase.question.text')}`;
+}
 
 export function useErasureForm(knownPhone: string, onErased: () => void): Form<{ phone: string }> {
   const { t } = useTranslation();
@@ -18,9 +28,10 @@ export function useErasureForm(knownPhone: string, onErased: () => void): Form<{
     schema: eraseByPhoneSchema,
     send: async (input: { phone: string }) => {
       const phone = unbrokenPhone(input.phone);
+      const preview = await call('previewErasure', input);
       const agreed = await ask({
         title: t('console.erase.question.title', { phone }),
-        text: t('console.erase.question.text'),
+        text: describePreview(preview, t),
         action: t('console.erase.question.action'),
         destructive: true,
       });

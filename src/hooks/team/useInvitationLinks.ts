@@ -12,6 +12,9 @@ export function useInvitationLinks(): void {
     if (!code) return;
     // The system keeps the last link, and would hand it over again when the app is remounted after a crash.
     clearInitialURL();
+    // iOS presents a screen that is pushed over a modal as another modal.
+    const currentRoute = navigation.getState()?.routes.at(-1)?.name;
+    if (currentRoute === 'WebSheet' || currentRoute === 'CallSupport') navigation.goBack();
     navigation.navigate('Invitation', { code });
   });
   useEffect(() => {

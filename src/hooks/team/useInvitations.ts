@@ -6,7 +6,7 @@ import { changeInvitation, createInvitation, watchInvitations } from '@/services
 import type { Paged } from '@/types/live';
 
 import { type Action, useAction } from '../useAction';
-import { useDraftedForm } from '../useDraftedForm';
+import { type DraftedForm, useDraftedForm } from '../useDraftedForm';
 import type { Form } from '../useForm';
 import { useHandOff } from '../useHandOff';
 import { usePaged } from '../usePaged';
@@ -42,7 +42,10 @@ export function useInvitationOptionsForm(
   });
 }
 
-export function useLabelForm({ code, label }: Invitation, onSaved: () => void): Form<{ label: string }> {
+export function useLabelForm(
+  { code, label }: Invitation,
+  onSaved: () => void,
+): DraftedForm<{ label: string }> {
   return useDraftedForm(`invitationLabel.${code}`, {
     initial: { label: label ?? '' },
     schema: invitationLabelSchema,

@@ -17,10 +17,8 @@ interface OwnSponsor {
 export function useSponsor(): OwnSponsor {
   const phone = useSession().user?.phone;
   const { data = [] } = useLive(['sponsorships', phone], phone ? watchSponsorships(phone) : null);
-  return {
-    confirmed: data.find(({ status }) => status === 'joined'),
-    offers: data.filter(({ status }) => status === 'registered'),
-  };
+  const confirmed = data.find(({ status }) => status === 'joined');
+  return { confirmed, offers: confirmed ? [] : data };
 }
 
 export function useSponsorConfirmation({ id }: Sponsorship): Action {
@@ -28,15 +26,16 @@ export function useSponsorConfirmation({ id }: Sponsorship): Action {
   return useAction(() => call('confirmSponsor', { id }), { done: t('team.sponsor.confirmed') });
 }
 
-export function useSponsorRemoval({ id, sponsorName }: Sponsorship): Action {
+export function useSponsorRemoval({ id, sponsorName, status }: Sponsorship): Action {
   const { t } = useTranslation();
+  const isConfirmed = status === 'joined';
   return useAction(() => call('leaveSponsor', { id }), {
     question: () => ({
-      title: t('team.sponsor.leaveQuestion.title'),
+      title: t(isConfirmed ? 'team.sponsor.leaveQuestion.title' : 'team.sponsor.declineTitle'),
       text: t('team.sponsor.leaveQuestion.text', { name: sponsorName }),
-      action: t('team.sponsor.leave'),
+      action: t(isConfirmed ? 'team.sponsor.leave' : 'team.sponsor.declineAction'),
       destructive: true,
     }),
-    done: t('team.sponsor.left'),
+    done: t(isConfirmed ? 'team.sponsor.left' : 'team.sponsor.declined'),
   });
 }

@@ -6,7 +6,7 @@ import { checkInput } from '@/domain/checkInput';
 import { postContentSchema } from '@/domain/training/contracts';
 import type { Post, PostContent } from '@/domain/training/news';
 import { call } from '@/services/call';
-import { idempotencyKey } from '@/stores/drafts';
+import { sendIdempotently } from '@/services/sendIdempotently';
 
 import { type DraftedForm, useDraftedForm } from '../useDraftedForm';
 
@@ -32,7 +32,7 @@ export function usePostForm(post: Post | undefined, onSaved: () => void): PostFo
     schema: postContentSchema,
     send: async (content: PostContent) => {
       if (post) await call('editPost', { ...content, id: post.id });
-      else await call('publishPost', { ...content, id: idempotencyKey(draftId, content) });
+      else await sendIdempotently(draftId, content, (id) => call('publishPost', { ...content, id }));
       showToast(t(post ? 'training.news.saved' : 'training.news.published'));
       onSaved();
     },

@@ -3,6 +3,7 @@ import { serverTimestamp } from 'firebase/firestore';
 import { askerIn, chatIdAt, messagesPath, OWN_THREAD } from '@/domain/chat/chat';
 import type { Deliver } from '@/domain/chat/courier';
 import type { Outgoing } from '@/domain/chat/outbox';
+import { CONSENT_VERSION } from '@/domain/consent/consent';
 import { reasonOf } from '@/domain/refusals';
 import { consentStore } from '@/stores/consent';
 
@@ -34,7 +35,7 @@ function storeOnce({ clientId, address, text }: Outgoing, uid: string, wanted: (
 
 async function openThread(): Promise<void> {
   try {
-    await call('openSupportThread', {});
+    await call('openSupportThread', { consentVersion: CONSENT_VERSION });
   } catch (error) {
     // It was withdrawn on another device, so this one must ask again.
     if (reasonOf(error) === 'chatConsentMissing') {

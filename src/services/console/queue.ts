@@ -6,6 +6,8 @@ import type { Search } from '@/domain/console/search';
 import type { Watch } from '@/types/live';
 
 import { collectionAt, watchQuery } from '../documents';
+import { mergeNewestFirst } from '../mergeNewestFirst';
+import { watchOwnRequests } from '../requests';
 import { countIn, isUndelivered } from './waiting';
 
 const REQUESTS = 'registrationRequests';
@@ -53,4 +55,16 @@ export function watchQueue({ shelf, kind, search }: QueueFilter, count: number):
       stop?.();
     };
   };
+}
+
+/** The requests that `uid` submitted, and those for `phone` that came from the web page or a sponsor. */
+export function watchPersonRequests(
+  uid: string,
+  phone: string | null,
+  count: number,
+): Watch<QueuedRequest[]> {
+  const submitted = watchOwnRequests(uid, count);
+  if (!phone) return submitted;
+  const forPhone = watchQueue({ shelf: 'all', kind: null, search: { by: 'phone', phones: [phone] } }, count);
+  return mergeNewestFirst<QueuedRequest>([submitted, forPhone], count);
 }
