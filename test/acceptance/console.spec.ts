@@ -137,11 +137,12 @@ test('a request shows its people and history, is sent again, and is erased on de
   await button('Done').click();
 
   await button('Send again').click();
-  await expect(text('Mail sent')).toBeVisible();
+  await expect(text('Email sent')).toBeVisible();
   expect(await inboxOf(email)).toHaveLength(1);
 
   await button('Erase a person’s data').click();
   await button(/^Erase$/).click();
+  await expect(page.getByRole('dialog')).toContainText('Requests: Мария Соколова');
   await button('Erase for good').click();
   await expect(text('Nothing found')).toBeVisible();
   expect([await findRequest(request.id), await findRequest(earlier.id)]).toEqual([null, null]);

@@ -98,3 +98,10 @@ test('a link is tried before it is saved, and reaches an open app', async ({ ope
     await link.set(before);
   }
 });
+
+test('"Ask support" opens the support chat', async ({ openPhone }) => {
+  const { page, tab, button } = await openPhone();
+  await tab('Training').click();
+  await button('Ask support').click();
+  await expect(page.getByRole('heading', { name: 'Support chat' })).toBeVisible();
+});

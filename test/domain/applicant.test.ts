@@ -46,6 +46,7 @@ test.each([
   ['8 10 49 151 23456789', '+4915123456789'],
   ['495 123 45 6', 'phoneShort'],
   ['8 495 123 45 6', 'phoneShort'],
+  ['8 343 234 56 7', 'phoneShort'],
   ['495 123 45 678', 'phoneLong'],
   ['8 912 345 67 890', 'phoneLong'],
   ['916 123 45 6789', 'phoneLong'],
@@ -55,6 +56,16 @@ test.each([
   ['+79123456789 / +79171234567', 'phoneSeveral'],
   ['нет', 'phoneInvalid'],
 ])('the phone %s gives %s', (text, result) => expect(read('phone', text)).toBe(result));
+
+test.each([
+  ['KZ', '8 777 123 45 6', 'phoneShort'],
+  ['KZ', '7 777 123 45 6', 'phoneShort'],
+  ['DE', '79161234567', '+79161234567'],
+  ['DE', '8 916 123-45-67', '+79161234567'],
+  ['DE', '089 161234567', '+4989161234567'],
+])('with country %s the phone %s gives %s', (country, text, expected) =>
+  expect(read('phone', text, country)).toBe(expected),
+);
 
 test('a mobile number of every country is read in its national and international spelling', () => {
   for (const country of getCountries()) {
@@ -93,6 +104,7 @@ test.each([
   ['  ', null],
   ['ivan @example.com', 'emailSpace'],
   ['ivan@ex\u0430mple.com', 'emailMixedAlphabets'],
+  ['ivan@mail.ру', 'emailMixedAlphabets'],
   ['a@example.com; b@example.com', 'emailSeveral'],
   ['a@example.com\nBcc: b@example.com', 'emailSeveral'],
   ['ivan.example.com', 'emailInvalid'],
@@ -104,6 +116,9 @@ test.each([
   ['city', ' с.  Верхние Упоры ', 'с. Верхние Упоры'],
   ['sponsorPartnerId', '№ 700 1234', '7001234'],
   ['sponsorPartnerId', 'ID: ru–17', 'RU-17'],
+  ['sponsorPartnerId', 'ID7001234', '7001234'],
+  ['sponsorPartnerId', 'No 7001234', '7001234'],
+  ['sponsorPartnerId', 'не знаю', 'partnerIdInvalid'],
   ['sponsorPartnerId', '=1+1', 'partnerIdInvalid'],
 ])('%s typed as %j gives %s', (field, text, result) => expect(read(field, text)).toBe(result));
 
@@ -126,6 +141,7 @@ test.each([
   ['http://company.example', { fault: 'urlNotHttps' }],
   ['javascript:alert(1)', { fault: 'urlNotHttps' }],
   ['https://company.example@other.example', { fault: 'urlInvalid' }],
+  ['12.05', { fault: 'urlInvalid' }],
   ['https://company', { fault: 'urlInvalid' }],
 ])('the link %s gives %j', (text, reading) => expect(readHttpsUrl(text)).toEqual(reading));
 

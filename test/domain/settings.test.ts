@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 
@@ -44,3 +45,49 @@ test.each(['Camera', 'Microphone', 'PhotoLibrary'])(
     expect(locales.ru).toMatchObject({ ios: { [key]: expect.stringMatching(/сайте компании/) } });
   },
 );
+
+describe('the config that Expo resolves for a build', () => {
+  let config;
+  beforeAll(() => {
+    const env = {
+      ...process.env,
+      ...example,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_DOTENV: '1',
+      EXPO_NO_TELEMETRY: '1',
+    };
+    config = JSON.parse(
+      execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], { env, encoding: 'utf8' }),
+    );
+  });
+
+  test('keeps unset settings null', () => {
+    expect(JSON.parse(config.extra.settingsJson)).toMatchObject({ mapboxToken: null, sentryDsn: null });
+  });
+
+  test('declares only the iOS permissions in use', () => {
+    const permissionKeys = Object.keys(config.ios.infoPlist).filter((key) =>
+      key.endsWith('UsageDescription'),
+    );
+    expect(permissionKeys.sort()).toEqual([
+      'NSCameraUsageDescription',
+      // Added by expo-dev-launcher, which removes it from a release build.
+      'NSLocalNetworkUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+      'NSMicrophoneUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
+  });
+
+  test('requests only the Android permissions in use', () => {
+    const permissions = config._internal.modResults.android.manifest.manifest['uses-permission']
+      .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
+      .map(({ $: attributes }) => attributes['android:name'].replace('android.permission.', ''));
+    expect(permissions.sort()).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'INTERNET',
+      'VIBRATE',
+    ]);
+  });
+});

@@ -24,15 +24,22 @@ beforeEach(emptyDatabase);
 
 test('a thread opens only after consent, and opening it again changes nothing', async () => {
   const guest = makeGuest();
-  expect(await verdictOf(call('openSupportThread', guest, {}))).toBe('chatConsentMissing');
+  expect(await verdictOf(call('openSupportThread', guest, { consentVersion: CONSENT_VERSION }))).toBe(
+    'chatConsentMissing',
+  );
   expect(await allIn('chats')).toEqual([]);
 
   const consent = { purpose: 'supportChat', consentVersion: CONSENT_VERSION, locale: 'ru', agreedAt: 0 };
   await call('recordContactConsent', guest, { ...consent, key: randomUUID() });
-  await call('openSupportThread', guest, {});
+  await call('openSupportThread', guest, { consentVersion: CONSENT_VERSION });
   await storeLines(supportThreadId(guest.uid), [[guest.uid, 'Hello', 1]]);
-  await call('openSupportThread', guest, {});
+  await call('openSupportThread', guest, { consentVersion: CONSENT_VERSION });
   expect(await allIn('chats')).toMatchObject([{ ownerId: guest.uid, guest: true, status: 'waiting' }]);
+});
+
+test('openSupportThread tells a build with an earlier consent version to update', async () => {
+  const input = { consentVersion: CONSENT_VERSION - 1 };
+  expect(await verdictOf(call('openSupportThread', makeGuest(), input))).toBe('consentOutdated');
 });
 
 test('a thread’s summary follows its messages and markers, however often the triggers run', async () => {

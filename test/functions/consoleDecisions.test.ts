@@ -152,6 +152,10 @@ test.each([
   const { id } = await storeRequest({ applicantName, email: EMAIL, locale: 'en' });
   await decide(olga, id);
   expect(sent.mail).toEqual([
-    { to: EMAIL, subject: 'Your request is processed', text: expect.stringContaining(`Hello, ${shown}!\n`) },
+    {
+      to: EMAIL,
+      subject: 'Your request has been processed',
+      text: expect.stringContaining(`Hello, ${shown}!\n`),
+    },
   ]);
 });

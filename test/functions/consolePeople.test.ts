@@ -84,3 +84,19 @@ test('an agent cannot erase another', async () => {
   expect(await verdictOf(call('eraseByPhone', agent, { phone }))).toBe('agentsPhone');
   expect(await findUser(uid)).toMatchObject({ role: 'support' });
 });
+
+test('previewErasure names the account and the applicants stored for a phone', async () => {
+  const { phone } = await makeAccount({ fullName: 'Анна Северова' });
+  await storeRequest({ phone, applicantName: 'Северова Анна Петровна' });
+  expect(await call('previewErasure', agent, { phone })).toEqual({
+    accountName: 'Анна Северова',
+    applicantNames: ['Северова Анна Петровна'],
+  });
+});
+
+test('previewErasure is empty for an unknown phone', async () => {
+  expect(await call('previewErasure', agent, { phone: '+79120000000' })).toEqual({
+    accountName: null,
+    applicantNames: [],
+  });
+});

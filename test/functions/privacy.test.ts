@@ -9,6 +9,7 @@ import { chatKeeper } from '../../functions/src/chat/personalData';
 import { auth, db } from '../../functions/src/common/firebase';
 import { erasePhone } from '../../functions/src/privacy/erasePhone';
 import { textsStoredIn } from '../support/chat';
+import { storeRequest } from '../support/console';
 import { documentsWith } from '../support/database';
 import { envelope, freshPhone, makeAccount, requestInput } from '../support/samples';
 import { makeInvitation } from '../support/team';
@@ -155,6 +156,24 @@ describe('deletion', () => {
     expect(await inAuth(partner.uid)).toBe(true);
   });
 
+  test('by phone deletes a guest’s support thread, consents and Auth user', async () => {
+    const guest = await makeAuthGuest();
+    const phone = freshPhone();
+    const personalValues = await leaveTraces(guest, await makeAgent(), phone);
+    await erasePhone(sampleSettings.team, phone);
+    expect(await tracesOf(guest.uid, ...personalValues)).toEqual([]);
+    expect(await inAuth(guest.uid)).toBe(false);
+  });
+
+  test('by phone keeps a guest who also submitted a different phone', async () => {
+    const guest = await makeAuthGuest();
+    const [ownRequest, relativeRequest] = [requestInput(), requestInput()];
+    await call('submitRequest', guest, ownRequest);
+    await call('submitRequest', guest, relativeRequest);
+    await erasePhone(sampleSettings.team, relativeRequest.phone);
+    expect(await allIn('registrationRequests')).toMatchObject([{ id: ownRequest.key }]);
+  });
+
   test('by phone leaves nothing of a candidate who never had the app', async () => {
     const request = requestInput({ applicantName: 'Заявкина' });
     await call('registerToFirstLine', await makeAccount(), request);
@@ -182,7 +201,35 @@ test('withdrawal erases a person’s own data, is recorded once, and keeps the a
     { subject: zoya.uid, version: 1 },
   ]);
   expect(await documentsWith('users', 'phone', zoya.phone)).toMatchObject([ZOYA]);
-  expect(await verdictOf(call('openSupportThread', zoya, {}))).toBe('chatConsentMissing');
+  expect(await verdictOf(call('openSupportThread', zoya, { consentVersion: 1 }))).toBe('chatConsentMissing');
+});
+
+test('withdrawal erases a request that the account’s phone sent from the web page', async () => {
+  const account = await makeAccount();
+  await storeRequest({ phone: account.phone, submittedBy: null });
+  await call('withdrawConsent', account, { locale: 'ru' });
+  expect(await allIn('registrationRequests')).toMatchObject([
+    { status: 'withdrawn', applicantName: '', phone: '' },
+  ]);
+});
+
+test.each([
+  ['withdrawConsent', { locale: 'ru' }],
+  ['deleteAccount', CONFIRMED],
+])('%s removes an invited guest from the sponsor’s first line', async (callableName, input) => {
+  const guest = await makeAuthGuest();
+  const { code } = await makeInvitation(await makeAccount());
+  const request = requestInput({ code, applicantName: 'Заявкина' });
+  await call('redeemInvitation', guest, request);
+  const before = await db().doc(`registrationRequests/${request.key}`).get();
+
+  await call(callableName, guest, input);
+  await (server.functions.followChangedRequest as { run }).run({
+    params: { id: request.key },
+    data: { before },
+  });
+
+  expect(await tracesOf(request.phone, 'Заявкина')).toEqual([]);
 });
 
 describe('signing in', () => {

@@ -8,7 +8,7 @@ import { SMTPServer } from 'smtp-server';
 import { httpSms } from '../../functions/src/delivery/httpSms';
 import { smtpMail } from '../../functions/src/delivery/smtpMail';
 
-const SHORT_PATIENCE = 100;
+const SHORT_TIMEOUT_MS = 100;
 
 async function listen(server) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -43,10 +43,10 @@ describe('SMS through an address template', () => {
     ['503', /^The SMS gateway answered 503$/, undefined],
     ['302', /^The SMS gateway answered 302$/, undefined],
     ['drop', /^The SMS gateway is unreachable \(\w+\)$/, undefined],
-    ['silent', /^The SMS gateway is unreachable \(TimeoutError\)$/, SHORT_PATIENCE],
-  ])('/%s fails with a reason that holds no key or code', async (path, reason, patience) => {
+    ['silent', /^The SMS gateway did not respond within 100 ms$/, SHORT_TIMEOUT_MS],
+  ])('/%s fails with a reason that holds no key or code', async (path, reason, timeoutMs) => {
     await expect(
-      httpSms(() => `http://${host}/${path}?key=secret&to={to}&msg={text}`, patience)(sms),
+      httpSms(() => `http://${host}/${path}?key=secret&to={to}&msg={text}`, timeoutMs)(sms),
     ).rejects.toThrow(reason);
   });
 
@@ -90,8 +90,8 @@ describe('mail through an SMTP address', () => {
   let host: string;
   beforeAll(async () => void (host = await listen(smtp.server)));
   afterAll(() => new Promise((closed) => smtp.close(closed)));
-  const send = (address: string, patience?: number) =>
-    smtpMail(() => address, 'support@team.example', patience)(mail);
+  const send = (address: string, timeoutMs?: number) =>
+    smtpMail(() => address, 'support@team.example', timeoutMs)(mail);
 
   test('one recipient gets it, and what was typed stays text', async () => {
     await send(`smtp://team:p%40ss@${host}`);
@@ -108,7 +108,7 @@ describe('mail through an SMTP address', () => {
 
   test('a refused login, silence and a missing address each fail with their reason', async () => {
     await expect(send(`smtp://team:wrong@${host}`)).rejects.toThrow('Wrong password');
-    await expect(send(`smtp://silent:p%40ss@${host}`, SHORT_PATIENCE)).rejects.toMatchObject({
+    await expect(send(`smtp://silent:p%40ss@${host}`, SHORT_TIMEOUT_MS)).rejects.toMatchObject({
       code: 'ETIMEDOUT',
     });
     await expect(send('none')).rejects.toThrow('The secret SMTP_URL is not');

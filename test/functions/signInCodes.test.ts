@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
 
 import { db } from '../../functions/src/common/firebase';
+import { DeliveryTimeoutError } from '../../functions/src/delivery/senders';
 import { codeIn, otherCode } from '../support/inbox';
 import { freshPhone, makeAccount } from '../support/samples';
 import { allIn, emptyDatabase, makeServer, tally, verdictOf } from './support/server';
@@ -159,4 +160,16 @@ test('a resend that fails leaves the earlier code working', async () => {
   gatewayDown = true;
   expect(await verdictOf(ask(phone))).toBe('smsUnavailable');
   expect(await verdictOf(verify(phone, code))).toBe('accepted');
+});
+
+test('a code is accepted when the gateway delivers it after the request timed out', async () => {
+  let deliveredCode = '';
+  const slowServer = makeServer({
+    sms: async (sms) => {
+      deliveredCode = codeIn(sms);
+      throw new DeliveryTimeoutError();
+    },
+  });
+  await signInSteps(slowServer).ask(phone);
+  expect(await verdictOf(verify(phone, deliveredCode))).toBe('accepted');
 });

@@ -163,7 +163,9 @@ describe('a duplicate', () => {
 test('another person’s key neither reveals nor replaces their request', async () => {
   const input = requestInput();
   await submit(makeGuest(), input);
-  expect(await verdictOf(submit(makeGuest(), { ...input, applicantName: 'Иван' }))).toBe('invalidInput');
+  expect(await verdictOf(submit(makeGuest(), { ...input, applicantName: 'Иван' }))).toBe(
+    'idempotencyKeyConflict',
+  );
   expect(await requests()).toMatchObject([{ applicantName: 'Мария Соколова' }]);
 });
 

@@ -66,7 +66,7 @@ describe('registerToFirstLine', () => {
 
   test('a key cannot take over a row of another first line', async () => {
     const key = await makeTie(person);
-    expect(await verdictOf(register({ key }))).toBe('invalidInput');
+    expect(await verdictOf(register({ key }))).toBe('idempotencyKeyConflict');
     expect(await line()).toMatchObject([{ sponsorUid: person.uid }]);
   });
 });
@@ -142,6 +142,28 @@ describe('a person’s one sponsor', () => {
     const id = await makeTie(leader, { phone: person.phone });
     await call('joinFirstLine', person, { code: (await makeInvitation(leader)).code });
     expect(await line()).toMatchObject([{ id, status: 'joined' }]);
+  });
+
+  test('joining with a pending request through the same invitation adds no row and no use', async () => {
+    const { code, uses } = await makeInvitation(leader);
+    await call('redeemInvitation', makeGuest(), requestInput({ code, phone: person.phone }));
+    await call('joinFirstLine', person, { code });
+    expect(await line()).toMatchObject([{ uid: person.uid, status: 'joined' }]);
+    expect(await uses()).toBe(1);
+  });
+
+  test('a leader cannot join the first line of a partner two levels below', async () => {
+    const secondLevelPartner = await makeAccount();
+    await call('joinFirstLine', person, { code: (await makeInvitation(leader)).code });
+    await call('joinFirstLine', secondLevelPartner, { code: (await makeInvitation(person)).code });
+    const { code } = await makeInvitation(secondLevelPartner);
+    expect(await verdictOf(call('joinFirstLine', leader, { code }))).toBe('sponsorCycle');
+  });
+
+  test('a leader cannot confirm their own first-line partner as sponsor', async () => {
+    await call('joinFirstLine', person, { code: (await makeInvitation(leader)).code });
+    const id = await makeTie(person, { phone: leader.phone });
+    expect(await verdictOf(call('confirmSponsor', leader, { id }))).toBe('sponsorCycle');
   });
 
   test('of two sponsors confirmed at once, one is linked', async () => {

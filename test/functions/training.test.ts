@@ -61,7 +61,7 @@ describe('news', () => {
     await publish('one');
     await call('deletePost', agent, { id: 'one' });
     await call('deletePost', agent, { id: 'one' });
-    await publish('one');
+    expect(await verdictOf(publish('one'))).toBe('idempotencyKeyConflict');
     expect(await verdictOf(call('editPost', agent, post('one')))).toBe('notFound');
     expect([await allIn(POSTS_PATH), (await feed()).ids]).toEqual([[], []]);
   });

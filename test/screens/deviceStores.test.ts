@@ -3,8 +3,9 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
 
 import { followNetwork } from '@/services/network';
+import { writeFailureStore } from '@/stores/deviceStorage';
 import { idempotencyKey } from '@/stores/drafts';
-import { keep, unsavedStores } from '@/stores/keep';
+import { keep } from '@/stores/keep';
 import { linksStore, storeLinks } from '@/stores/links';
 import { networkStore, onReconnect } from '@/stores/network';
 
@@ -31,7 +32,31 @@ test('a write to a full disk is flagged and keeps the state in memory', async ()
   const store = await opened('null');
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk is full'));
   await store.setState({ notes: ['a'] });
-  expect([store.getState().notes, unsavedStores.getState()['zveno.sample']]).toEqual([['a'], true]);
+  expect([store.getState().notes, writeFailureStore.getState()['zveno.sample']]).toEqual([['a'], true]);
+});
+
+describe('after every read at launch has failed', () => {
+  const STORED_VALUE = '{"version":1,"state":{"notes":["a"]}}';
+  let store;
+  beforeEach(async () => {
+    const error = new Error('Database is locked');
+    jest
+      .mocked(AsyncStorage.getItem)
+      .mockRejectedValueOnce(error)
+      .mockRejectedValueOnce(error)
+      .mockRejectedValueOnce(error);
+    store = await opened(STORED_VALUE);
+  });
+
+  test('a write does not overwrite the stored value', async () => {
+    await store.setState({ notes: ['b'] });
+    expect(await AsyncStorage.getItem('zveno.sample')).toBe(STORED_VALUE);
+  });
+
+  test('a reset removes the stored value', async () => {
+    store.reset();
+    expect(await AsyncStorage.getItem('zveno.sample')).not.toContain('"a"');
+  });
 });
 
 test('a submission keeps its key until its content changes', () => {

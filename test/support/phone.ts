@@ -16,6 +16,7 @@ export interface PhoneOptions {
   offline?: boolean;
   /** The deep link that starts the app, as a path. */
   path?: string;
+  proxyUrl?: string;
   /** Runs before the app loads. */
   prepare?: (page: Page) => Promise<unknown>;
 }
@@ -39,6 +40,7 @@ async function startPhone(browser: Browser, faults: Set<string>, options: PhoneO
     timezoneId: 'Europe/Moscow',
     // A page that `setOffline` served does not count as local, and would have to ask to reach the emulators.
     permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
+    proxy: options.proxyUrl ? { server: options.proxyUrl } : undefined,
     storageState: account && (await storageSignedInAs(account.uid)),
   });
   const address = `2001:db8::${randomInt(0xffff).toString(16)}:${randomInt(0xffff).toString(16)}`;

@@ -2,9 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { WebSheetScreen } from '@/app/home/WebSheetScreen';
+import { SiteStorageCleaner } from '@/phone/SiteStorageCleaner';
 import { WebPageView } from '@/phone/WebPageView';
 import { networkStore } from '@/stores/network';
 import { pagesStore } from '@/stores/pages';
+import { siteOriginsStore } from '@/stores/siteOrigins';
 
 import { renderScreen } from './renderScreen';
 
@@ -76,7 +78,7 @@ export function openSheet(platform: 'ios' | 'android') {
   jest.replaceProperty(Platform, 'OS', platform);
   return renderScreen(WebSheetScreen, {
     params: { url: START, title: 'Login', resume: true },
-    parts: { PageView: WebPageView },
+    parts: { PageView: WebPageView, SiteStorageCleaner },
   });
 }
 
@@ -84,5 +86,6 @@ beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
   pagesStore.reset();
+  siteOriginsStore.reset();
   networkStore.setState({ online: true });
 });
