@@ -1,4 +1,4 @@
-import { cityLabel, searchCities } from '@/domain/cities/cities';
+import { cityLabel, findUnambiguousCity, searchCities } from '@/domain/cities/cities';
 import { countryName, likelyCountry, searchCountries } from '@/domain/countries';
 
 import typed from '../fixtures/typed-inputs.json';
@@ -12,6 +12,16 @@ test.each([
   { typed: ',fhyfek', first: 'Барнаул' },
   { typed: 'иукдшт', first: 'Берлин' },
   { typed: 'München', first: 'Мюнхен' },
+  { typed: 'Казань Татарстан', first: 'Казань' },
+  { typed: 'Россия, Казань', first: 'Казань' },
+  { typed: 'Казань г.', first: 'Казань' },
+  { typed: 'С-Петербург', first: 'Санкт-Петербург' },
+  { typed: 'Н. Новгород', first: 'Нижний Новгород' },
+  { typed: 'Нижний', first: 'Нижний Новгород' },
+  { typed: 'Ростов н/Д', first: 'Ростов-на-Дону' },
+  { typed: 'Наб. Челны', first: 'Набережные Челны' },
+  { typed: 'Orel', first: 'Орёл' },
+  { typed: 'Naberezhnye Chelny', first: 'Набережные Челны' },
   { typed: 'челны', first: 'Набережные Челны' },
 ])('the town $typed is $first', ({ typed: text, first }) => {
   expect(searchCities(text, 1)[0]?.name.ru).toBe(first);
@@ -22,6 +32,44 @@ test('namesakes are told apart by region', () => {
     'Железногорск, Курская область',
     'Железногорск, Красноярский край',
   ]);
+});
+
+test.each(['Киров Калужская', 'Калужская обл., г. Киров', 'Киров Калужской области'])(
+  'the region in %j selects the namesake',
+  (query) => {
+    expect(searchCities(query, 5).map((city) => cityLabel(city, 'ru'))).toEqual(['Киров, Калужская область']);
+  },
+);
+
+describe.each(['ru', 'en'] as const)('labels in %s', (locale) => {
+  const cities = searchCities('', Infinity);
+
+  test('a label with a region finds its own town first', () => {
+    const namesakes = cities.filter(({ region }) => region);
+    expect(namesakes.map((city) => searchCities(cityLabel(city, locale), 1)[0])).toEqual(namesakes);
+  });
+
+  test('are unique within a country', () => {
+    expect(new Set(cities.map((city) => `${cityLabel(city, locale)} ${city.country}`)).size).toBe(
+      cities.length,
+    );
+  });
+});
+
+test.each(['', 'Ростов', 'Донецк', 'Светлогорск', 'Брест', 'Радужный', 'Новгород'])(
+  '%j is ambiguous',
+  (query) => {
+    expect(findUnambiguousCity(query, searchCities(query, 20))).toBeUndefined();
+  },
+);
+
+test.each([
+  ['г. Курган', 'Курган RU'],
+  ['новосиб', 'Новосибирск RU'],
+  ['Брест Франция', 'Брест FR'],
+])('%j is unambiguous', (query, expected) => {
+  const { name, country } = findUnambiguousCity(query, searchCities(query, 20));
+  expect(`${name.ru} ${country}`).toBe(expected);
 });
 
 test('suggestions keep to the chosen country, and start from its largest town', () => {

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { SearchField } from '@/components/SearchField';
 import { StatePanel } from '@/components/StatePanel';
-import { type City, searchCities } from '@/domain/cities/cities';
+import { type City, findUnambiguousCity, searchCities } from '@/domain/cities/cities';
 import { countryName } from '@/domain/countries';
 import type { PositionFault } from '@/hooks/map/usePosition';
 import { useLocale } from '@/hooks/useLocale';
@@ -29,7 +29,10 @@ export function CitySheet({ reason, onPick, onClose }: CitySheetProps): ReactEle
   const [typed, setTyped] = useState('');
   const searching = typed.trim() !== '';
   const cities = searchCities(typed, MOST_CITIES, searching ? undefined : 'RU');
-  const [best] = cities;
+  const submitSearch = (): void => {
+    const city = findUnambiguousCity(typed, cities);
+    if (city) onPick(city);
+  };
   return (
     <Sheet tall title={t('map.city.title')} onClose={onClose}>
       <View style={styles.top}>
@@ -43,8 +46,7 @@ export function CitySheet({ reason, onPick, onClose }: CitySheetProps): ReactEle
           label={t('map.city.search')}
           value={typed}
           onChangeText={setTyped}
-          // Between namesakes the person has to choose.
-          onSubmit={() => searching && best && (!best.region || cities.length === 1) && onPick(best)}
+          onSubmit={submitSearch}
         />
       </View>
       <ScrollView key={typed} tabIndex={0} keyboardShouldPersistTaps="handled">
@@ -57,7 +59,7 @@ export function CitySheet({ reason, onPick, onClose }: CitySheetProps): ReactEle
             onPress={() => onPick(city)}
           />
         ))}
-        {!best && (
+        {cities.length === 0 && (
           <StatePanel icon="earth-outline" title={t('common.nothingFound')} text={t('map.city.none')} />
         )}
         <Copy variant="caption" color="textSecondary" centered style={styles.credit}>

@@ -1,51 +1,42 @@
 import type { Locale } from '../locale';
-import { type Named, named, searchNames } from '../nameSearch';
-import rows from './cities.json';
+import { searchNames } from '../nameSearch';
+import { foldForSearch } from '../text';
+import { containsPhrase, isTownMarker, splitAddressWords } from './addressWords';
+import { type City, cityIndex } from './cityIndex';
+import { resolveNamesakes } from './namesakes';
+import { searchByWords } from './searchByWords';
 
-export interface City {
-  name: Record<Locale, string>;
-  /** Given only where it tells namesakes apart. */
-  region: Record<Locale, string> | null;
-  country: string;
-  lat: number;
-  lng: number;
-  population: number;
-}
-
-type Row = [
-  ru: string,
-  en: string,
-  country: string,
-  lat: number,
-  lng: number,
-  population: number,
-  aliases?: string,
-  regionRu?: string,
-  regionEn?: string,
-];
-
-let index: Named<City>[] | undefined;
-
-/** Towns from GeoNames (CC BY 4.0), largest first, built on first use. */
-export function cityIndex(): Named<City>[] {
-  index ??= (rows as Row[]).map(([ru, en, country, lat, lng, population, aliases, regionRu, regionEn]) => {
-    const region = regionRu && regionEn ? { ru: regionRu, en: regionEn } : null;
-    const city = { name: { ru, en }, region, country, lat, lng, population };
-    return named(city, [ru, en, ...(aliases ? aliases.split('|') : [])]);
-  });
-  return index;
-}
+export { type City, cityIndex };
 
 const TOWN_PREFIX = /^\s*(г|гор|город)(\.\s*|\s+)/i;
+const TOWN_SUFFIX = /[\s,]+(г\.|город)\s*$/i;
+
+const removeTownMarker = (typed: string): string => typed.replace(TOWN_PREFIX, '').replace(TOWN_SUFFIX, '');
 
 /** The best matches for a town's name as people type it, in one country or in all. For no name, the largest towns. */
 export function searchCities(typed: string, limit: number, country?: string): City[] {
-  const towns = country ? cityIndex().filter(({ item }) => item.country === country) : cityIndex();
+  const isInCountry = (city: City): boolean => !country || city.country === country;
+  const towns = cityIndex().filter(({ item }) => isInCountry(item));
   if (!typed.trim()) return towns.slice(0, limit).map(({ item }) => item);
-  const name = typed.replace(TOWN_PREFIX, '');
-  // A comma may set off a region, or be the key of "б" in the wrong layout.
-  const found = searchNames(towns, name);
-  return (found.length > 0 ? found : searchNames(towns, name.split(',')[0] ?? '')).slice(0, limit);
+
+  const query = removeTownMarker(typed);
+  const queryWords = splitAddressWords(query).filter((word) => !isTownMarker(word));
+  let found = searchNames(towns, query);
+  if (found.length === 0) found = searchByWords(towns, queryWords);
+  // Most towns have no region in the list, so the last two steps ignore the words around the name.
+  if (found.length === 0) found = resolveNamesakes(query).filter(isInCountry);
+  if (found.length === 0) found = searchNames(towns, query.split(',')[0] ?? '');
+  return found.slice(0, limit);
+}
+
+/** The only one of `results`, or the only one whose name has `typed` as whole words. Otherwise undefined. */
+export function findUnambiguousCity(typed: string, results: City[]): City | undefined {
+  if (results.length === 1) return results[0];
+  const query = foldForSearch(removeTownMarker(typed));
+  const matches = cityIndex().filter(
+    ({ item, names }) => results.includes(item) && names.some((name) => containsPhrase(name, query)),
+  );
+  return matches.length === 1 ? matches[0]?.item : undefined;
 }
 
 /** The name, with the region where there is a namesake. */
