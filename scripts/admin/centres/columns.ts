@@ -11,8 +11,8 @@ const HEADINGS = {
   latitude: /^(lat|latitude|широта)$/,
   longitude: /^(lng|lon|long|longitude|долгота)$/,
   coordinates: /^(gps|(gps )?(coordinates|координаты))$/,
-  phone: /^(tel|(tele)?phone( number)?|тел|(контактныи )?телефон|номер телефона)$/,
-  hours: /^((opening |working |business )?hours|часы|график|(часы|время|режим|график) работы)$/,
+  phone: /^(tel|(tele)?phones?( numbers?)?|тел|(контактны[ие] )?телефоны?|номера? телефон(а|ов))$/,
+  hours: /^((opening |working |business )?hours|часы|график|режим|(часы|время|режим|график) работы)$/,
 };
 
 export type Column = keyof typeof HEADINGS;

@@ -1,23 +1,31 @@
 import { checkInput } from '@/domain/checkInput';
-import { countryName, searchCountries } from '@/domain/countries';
+import { findCountry } from '@/domain/countries';
 import { countryField } from '@/domain/fields';
-import { LOCALES } from '@/domain/locale';
-import { CENTRE_TYPES, type CentreDetails, type CentreType, detailsOf } from '@/domain/map/centre';
-import { distanceKm, type Point, readDegrees, readPoint } from '@/domain/map/point';
-import { countryAt, townIn } from '@/domain/map/towns';
+import { type CentreDetails, type CentreType, detailsOf } from '@/domain/map/centre';
+import { type Point, readDegrees, readPoint } from '@/domain/map/point';
+import { countryAt, isNearCountry } from '@/domain/map/towns';
 import { centreSchema } from '@/domain/offices/contracts';
+import { readPhone } from '@/domain/phone';
 import { foldForSearch } from '@/domain/text';
 import { faultText } from '@/i18n/failureText';
 import { textsIn } from '@/i18n/texts';
 
 import type { Cells, Column } from './columns';
+import { findPointFault } from './findPointFault';
 
-const TYPE_WORDS: Record<CentreType, RegExp> = {
-  regional: /^(regional|региональн|рц$|центр$|cent(re|er)$)/,
-  office: /^(office|офис)$/,
-  representative: /^(representative|представител)/,
-};
-const IN_TOWN_KM = 50;
+/** The first match applies, so the noun decides: "Региональное представительство" is a representative office. */
+const TYPE_PATTERNS: { type: CentreType; pattern: RegExp }[] = [
+  { type: 'representative', pattern: /(^| )(representative|представител)/ },
+  { type: 'office', pattern: /(^| )(office|офис)$/ },
+  {
+    type: 'regional',
+    pattern: /^(regional|региональн\S+|рц)$|^((regional|региональн).* )?(центр|centre|center)$/,
+  },
+];
+/** A failed formula (#Н/Д, #REF!, #ИМЯ?, Err:502) or a value too wide for its column (####). */
+const SPREADSHEET_ERROR = /^(#(Н\/Д|N\/A|[\p{Lu}_/]+0?[!?]|#{2,})|(Err|Ошибка):\d{3})$/u;
+/** A phone number with "+", the exit code 00, or Russia's 7 or 8 before ten digits. */
+const PREFIXED_PHONE = /^(\+|00|[78]\d{10}$)/;
 const LONGEST_QUOTE = 60;
 
 export class BadCell extends Error {
@@ -35,25 +43,15 @@ function degreesIn(cells: Cells, column: 'latitude' | 'longitude'): number {
   return degrees;
 }
 
-function pointIn(cells: Cells, address: string): Point {
+function parsePoint(cells: Cells, address: string, country: string | undefined): Point {
   const point = cells.coordinates
     ? readPoint(cells.coordinates)
     : { lat: degreesIn(cells, 'latitude'), lng: degreesIn(cells, 'longitude') };
   const column = cells.coordinates ? 'coordinates' : 'latitude';
   if (!point) throw new BadCell(cells, column, textsIn('en')('fieldFaults.pointInvalid'));
   if (point.lat === 0 && point.lng === 0) throw new BadCell(cells, column, 'The point 0, 0 is in the ocean');
-  const town = townIn(address);
-  if (
-    town &&
-    distanceKm(town, point) > IN_TOWN_KM &&
-    distanceKm(town, { lat: point.lng, lng: point.lat }) < IN_TOWN_KM
-  ) {
-    throw new BadCell(
-      cells,
-      column,
-      `Latitude and longitude are swapped: ${town.name.en} is at ${town.lat}, ${town.lng}`,
-    );
-  }
+  const fault = findPointFault(address, point, country);
+  if (fault) throw new BadCell(cells, 'address', fault);
   return point;
 }
 
@@ -63,8 +61,9 @@ function addressIn({ city, address = '' }: Cells): string {
   return ` ${foldForSearch(address)} `.includes(` ${town} `) ? address : `${city}, ${address}`;
 }
 
-function typeIn(cells: Cells): CentreType {
-  const type = CENTRE_TYPES.find((one) => TYPE_WORDS[one].test(foldForSearch(cells.type ?? 'regional')));
+function parseType(cells: Cells): CentreType {
+  const text = foldForSearch(cells.type ?? 'regional');
+  const type = TYPE_PATTERNS.find(({ pattern }) => pattern.test(text))?.type;
   if (!type)
     throw new BadCell(
       cells,
@@ -74,38 +73,54 @@ function typeIn(cells: Cells): CentreType {
   return type;
 }
 
-/** The start of a name will do only if it fits one country. */
-function countryCalled(name: string): string | undefined {
-  const codes = searchCountries(name, 'ru');
-  const isCalledSo = (code: string): boolean =>
-    LOCALES.some((locale) => foldForSearch(countryName(code, locale)) === foldForSearch(name));
-  return codes.length === 1 ? codes[0] : codes.find(isCalledSo);
-}
-
-function countryIn(cells: Cells, point: Point): string {
-  if (!cells.country) return countryAt(point);
+function parseCountry(cells: Cells): string | undefined {
+  if (!cells.country) return undefined;
   const code = cells.country.toUpperCase();
   const found =
     /^[A-Z]{2}$/.test(code) && countryField().isValidSync(code)
       ? code
-      : (countryCalled(cells.country) ?? countryCalled(cells.country.replace(/^республика /i, '')));
+      : (findCountry(cells.country) ??
+        findCountry(cells.country.replace(/^(республика|респ\.?|republic of) /i, '')));
   if (!found)
     throw new BadCell(cells, 'country', 'Write its name in Russian or English, or its two-letter code');
   return found;
 }
 
+/** A country inferred from `point` is unreliable near a border, so the number must be Russian or international. */
+function parsePhoneWithoutCountry(cells: Cells, point: Point): string | undefined {
+  if (!cells.phone) return undefined;
+  const advice =
+    'For a number outside Russia, fill in the country column or start with + and the country code';
+  const reading = readPhone(cells.phone, 'RU');
+  if (reading.fault)
+    throw new BadCell(cells, 'phone', `${faultText(reading.fault, textsIn('en'))}. ${advice}`);
+  // A foreign national number, such as (812) 555-0104 in the US, can also be a valid Russian one.
+  if (!PREFIXED_PHONE.test(cells.phone.replace(/[^\d+]/g, '')) && !isNearCountry(point, 'RU'))
+    throw new BadCell(cells, 'phone', advice);
+  return reading.value;
+}
+
+function rejectSpreadsheetErrors(cells: Cells): void {
+  const column = (Object.keys(cells) as Column[]).find((key) => SPREADSHEET_ERROR.test(cells[key] ?? ''));
+  if (column)
+    throw new BadCell(cells, column, 'This is a spreadsheet error. Fix the formula or type the value');
+}
+
 /** The centre that a row describes, by the same rules as support's form. Throws a `BadCell`. */
 export function readRow(cells: Cells): CentreDetails {
+  rejectSpreadsheetErrors(cells);
   // A total or a footnote under the table ends here.
   if (!cells.address) throw new BadCell(cells, 'address');
   const address = addressIn(cells);
-  const pin = pointIn(cells, address);
+  const country = parseCountry(cells);
+  const pin = parsePoint(cells, address, country);
   const { input, faults } = checkInput(centreSchema, {
     ...cells,
     address,
     pin,
-    type: typeIn(cells),
-    countryCode: countryIn(cells, pin),
+    type: parseType(cells),
+    countryCode: country ?? countryAt(pin),
+    phone: country ? cells.phone : parsePhoneWithoutCountry(cells, pin),
   });
   if (input) return detailsOf({ ...input, ...input.pin });
   const [column, fault] = Object.entries(faults)[0] as [Column, string];

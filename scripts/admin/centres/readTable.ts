@@ -1,4 +1,5 @@
-import { analyse } from 'chardet';
+import { isUtf8 } from 'node:buffer';
+
 import Papa from 'papaparse';
 
 import { cleanLine } from '@/domain/text';
@@ -19,20 +20,18 @@ interface Row {
   misquoted: boolean;
 }
 
-const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1251'];
 const DELIMITERS = [',', ';', '\t'];
 const MOST_ROWS_ABOVE_HEADER = 30;
 /** What people write in a cell to say that it is empty. */
 const NO_VALUE = /^(\p{Pd}*|нет|н\/д|n\/a)$/iu;
 
-function decode(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder(analyse(bytes).find(({ name }) => ENCODINGS.includes(name))?.name, {
-      fatal: true,
-    }).decode(bytes);
-  } catch {
-    throw new Error('This is not text in UTF-8 or Windows-1251. Save the sheet as "CSV UTF-8".');
-  }
+function decodeText(bytes: Uint8Array): string {
+  // UTF-16 text and workbooks contain NUL bytes, and CSV in the two supported encodings does not.
+  if (bytes.includes(0))
+    throw new Error(
+      'This is a workbook, a UTF-16 file or other binary data, not CSV in UTF-8 or Windows-1251. Save the sheet as "CSV UTF-8".',
+    );
+  return new TextDecoder(isUtf8(bytes) ? 'utf-8' : 'windows-1251').decode(bytes);
 }
 
 function parse(text: string, delimiter: string, preview?: number): Row[] {
@@ -73,9 +72,9 @@ function findHeader(text: string): Row & { delimiter: string; columns: (Column |
   return header;
 }
 
-/** The filled rows under a CSV file's header, and the headings that mean nothing here. */
-export function readTable(bytes: Uint8Array): { rows: TableRow[]; ignored: string[] } {
-  const text = decode(bytes).replace(/\r*\n|\r/g, '\n');
+/** The filled rows under a CSV file's header, its recognised columns, and its other headings. */
+export function readTable(bytes: Uint8Array): { rows: TableRow[]; columns: Column[]; ignored: string[] } {
+  const text = decodeText(bytes).replace(/\r*\n|\r/g, '\n');
   const { line: headerLine, values: headings, columns, delimiter } = findHeader(text);
 
   const toTableRow = ({ line, values, misquoted }: Row): TableRow => {
@@ -98,6 +97,7 @@ export function readTable(bytes: Uint8Array): { rows: TableRow[]; ignored: strin
       .filter(({ line, values }) => line > headerLine && values.join() !== headings.join())
       .map(toTableRow)
       .filter(({ cells, fault }) => fault || Object.keys(cells).length > 0),
+    columns: columns.filter((column) => column !== undefined),
     ignored: headings.filter((heading, index) => heading && !columns[index]),
   };
 }
