@@ -18,7 +18,9 @@ Its columns may come in any order, headed in English or Russian:
             (название, адрес, широта, долгота, координаты)
   optional  id, type, country, city, phone, hours
             (код, тип, страна, город, телефон, часы работы)
-With no type a centre is regional. With no country it takes that of the nearest town.`;
+With no type a centre is regional. With no country it takes that of the nearest town,
+and its phone must be Russian or start with + and the country code.
+A stored centre keeps its type, country, phone or hours if the file has no such column.`;
 
 const progressOf =
   (verb: string): Progress =>

@@ -7,8 +7,8 @@ import { describeImport } from '../../scripts/admin/centres/describeImport';
 import { readCentreList } from '../../scripts/admin/centres/readCentreList';
 import { storeCentreList } from '../../scripts/admin/centres/storeCentreList';
 import { documentsWith } from '../support/database';
-import { makeAccount } from '../support/samples';
-import { allIn, emptyDatabase, makeServer } from './support/server';
+import { envelope, makeAccount } from '../support/samples';
+import { allIn, emptyDatabase, makeGuest, makeServer } from './support/server';
 
 const { call } = makeServer();
 const [NORTH, SOUTH, WEST] = ['Север', 'Юг', 'Запад'].map((name) => `${name};Казань, Мира 1;55,7;49,1`);
@@ -90,6 +90,46 @@ test.each([
       '0 added, 0 updated, 0 unchanged, 3 left alone.',
     ]);
     expect(await names()).toEqual(['Запад', 'Полюс']);
+  },
+);
+
+test('a removed centre stays removed after its id changes and then its name', async () => {
+  await load(`${NORTH};1`, `${SOUTH};2`);
+  const agent = await makeAccount({ role: 'support' });
+  await call('removeCentre', agent, (await documentsWith('centres', 'name', 'Юг'))[0]);
+  await load(`${NORTH};RC-1`, `${SOUTH};RC-2`);
+  await load(`${NORTH};RC-1`, `${WEST};RC-2`);
+  expect(await names()).toEqual(['Север']);
+});
+
+test('an update keeps the stored values of the columns that the file lacks', async () => {
+  const fullFile = `name;address;lat;lng;type;phone;hours\n${NORTH};офис;89000001001;10–19`;
+  await storeCentreList(readCentreList(Buffer.from(fullFile)).centres);
+  await load('Север;Казань, Мира 1;55,8;49,1');
+  expect(await allIn('centres')).toMatchObject([
+    { lat: 55.8, type: 'office', phone: '+79000001001', hours: '10–19' },
+  ]);
+});
+
+test.each([
+  { edited: true, expectedLatitude: 55.79 },
+  { edited: false, expectedLatitude: 55.7 },
+])(
+  'an approved office is left alone only if support edited it (edited: $edited)',
+  async ({ edited, expectedLatitude }) => {
+    const agent = await makeAccount({ role: 'support' });
+    const office = {
+      name: 'Север',
+      type: 'office',
+      address: 'Казань, Мира 1',
+      pin: { lat: 55.79, lng: 49.12 },
+    };
+    const { id } = await call('submitOffice', makeGuest(), { ...office, ...envelope() });
+    if (edited)
+      await call('editOffice', agent, { ...office, id, countryCode: 'RU', phone: null, hours: '10–19' });
+    await call('decideOffice', agent, { id, verdict: 'approved', note: null });
+    await load(NORTH);
+    expect(await allIn('centres')).toMatchObject([{ lat: expectedLatitude }]);
   },
 );
 

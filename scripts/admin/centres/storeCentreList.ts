@@ -10,7 +10,9 @@ import type { ListedCentre, Progress } from './readCentreList';
 
 const CENTRES_A_BATCH = 250;
 
-async function storedCentres(): Promise<(StoredCentre & { snapshot: QueryDocumentSnapshot })[]> {
+type LoadedCentre = StoredCentre & { snapshot: QueryDocumentSnapshot };
+
+async function storedCentres(): Promise<LoadedCentre[]> {
   // Centres first: a change by support between the two reads then shows in the sources.
   const centres = await db().collection('centres').get();
   const sources = await db().collection('centreSources').get();
@@ -25,12 +27,22 @@ async function storedCentres(): Promise<(StoredCentre & { snapshot: QueryDocumen
   });
 }
 
+async function storeIdChanges(idChanges: Plan<LoadedCentre>['idChanges']): Promise<void> {
+  for (let start = 0; start < idChanges.length; start += CENTRES_A_BATCH) {
+    const batch = db().batch();
+    for (const { stored, fileId } of idChanges.slice(start, start + CENTRES_A_BATCH))
+      batch.update(sourceAt(stored.snapshot.id), { fileId });
+    await batch.commit();
+  }
+}
+
 /** Writes what is new or changed. A run that stops halfway is finished by running it again. */
 export async function storeCentreList(
   list: ListedCentre[],
   progress?: Progress,
 ): Promise<Plan<StoredCentre>> {
   const plan = planImport(list, await storedCentres());
+  await storeIdChanges(plan.idChanges);
   const writes = plan.steps.filter(({ outcome }) => outcome === 'added' || outcome === 'updated');
   for (let start = 0; start < writes.length; start += CENTRES_A_BATCH) {
     const batch = db().batch();
