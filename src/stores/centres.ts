@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type { CentreEntry } from '@/domain/map/centre';
+import { sortByName } from '@/domain/map/ranking';
 
 import { type Cursor, type KeptCentres, NO_CENTRES, readCentres, writeCentres } from './centresStorage';
 import { mapModeStore } from './centresView';
@@ -29,7 +30,8 @@ export function applyChanges(
   const changed = new Set(entries.map(({ id }) => id));
   const approved = entries.filter((entry) => entry.status === 'approved');
   centresStore.setState(({ centres, checkedAt }) => ({
-    centres: changed.size > 0 ? centres.filter(({ id }) => !changed.has(id)).concat(approved) : centres,
+    centres:
+      changed.size > 0 ? sortByName(centres.filter(({ id }) => !changed.has(id)).concat(approved)) : centres,
     cursor,
     checkedAt: complete ? Date.now() : checkedAt,
   }));

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { lookAt, ZOOM } from '@/domain/map/camera';
 import { directionsUrl, shareText } from '@/domain/map/handOff';
 import { distanceKm, formatPoint, readPoint, tidyPoint } from '@/domain/map/point';
-import { closeBy, nearestFirst, nearestTo } from '@/domain/map/ranking';
+import { closeBy, nearestFirst, nearestTo, sortByName } from '@/domain/map/ranking';
 import { pinStart, pinState } from '@/domain/offices/pin';
 
 import { sampleCentres } from '../../dev/seed/centres';
@@ -34,6 +34,28 @@ test('from any point the ranking ascends, and starts with the nearest centre', (
     }),
     { seed: 6 },
   );
+});
+
+test('names sort alphabetically, ignoring case and punctuation, with numbers by value', () => {
+  const expected = [
+    'Ёлка',
+    'Ель',
+    'Исток',
+    'Йошкар-Ола',
+    'Кедр',
+    'Офис № 2',
+    'Офис № 10',
+    'офис у метро',
+    '«Янтарь»',
+    'Ярославль',
+  ];
+  const reversed = [...expected].reverse().map((name) => ({ ...centres[0], name }));
+  expect(sortByName(reversed).map(({ name }) => name)).toEqual(expected);
+});
+
+test('centres in Russia sort before the others', () => {
+  const foreign = { ...centres[0], name: 'Алматы', countryCode: 'KZ' };
+  expect(sortByName([foreign, centres[0]])).toEqual([centres[0], foreign]);
 });
 
 test('close by means within 2 km', () => {

@@ -86,3 +86,15 @@ test('after a full disk the cursor stays behind, and the next save makes up for 
   expect((await launch(afterFailure)).state).toMatchObject({ cursor: cursorAt(1), centres: { length: 1 } });
   expect((await launch(stored)).state).toMatchObject({ cursor: cursorAt(2), centres: { length: 2 } });
 });
+
+test.each([
+  ['intact', {}],
+  ['missing', { 'zveno.centres.order': undefined }],
+  ['corrupt', { 'zveno.centres.order': '01?' }],
+])('the list is sorted by name after a restart when the stored order is %s', async (_, overrides) => {
+  const { stored, applyChanges } = await launch();
+  const sorted = entries(100).map((entry, index) => ({ ...entry, name: `Офис ${index}` }));
+  await applyChanges([...sorted].reverse(), cursorAt(1), true);
+  const { centres } = (await launch({ ...stored, ...overrides })).state;
+  expect(centres.map(({ name }) => name)).toEqual(sorted.map(({ name }) => name));
+});

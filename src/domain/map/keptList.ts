@@ -1,5 +1,6 @@
 import { DAY } from '../time';
 import type { Centre, CentreType } from './centre';
+import { sortByName } from './ranking';
 
 /**
  * Android cannot read back a stored value over 2 MB. A centre's id fixes its chunk, so a change
@@ -48,4 +49,24 @@ export function unpackChunk(text: string | null): Centre[] {
     if (typeof name !== 'string' || typeof lng !== 'number') throw new Error('Not a centre');
     return { id, name, type, address, countryCode, lat, lng, phone, hours };
   });
+}
+
+/** One character for each centre: the index of its chunk. With it, opening the list needs no sort. */
+export function packOrder(centres: Centre[]): string {
+  return centres.map(({ id }) => chunkOf(id).toString(CHUNK_COUNT)).join('');
+}
+
+/** Interleaves `chunks` by the `order` from `packOrder`. Sorts them if an interrupted save left it inconsistent. */
+export function mergeChunks(chunks: Centre[][], order: string): Centre[] {
+  const offsets = chunks.map(() => 0);
+  const centres: Centre[] = [];
+  for (const character of order) {
+    const chunkIndex = parseInt(character, CHUNK_COUNT);
+    const offset = offsets[chunkIndex] ?? 0;
+    const centre = chunks[chunkIndex]?.[offset];
+    if (centre) centres.push(centre);
+    offsets[chunkIndex] = offset + 1;
+  }
+  const isConsistent = chunks.every((chunk, index) => chunk.length === offsets[index]);
+  return isConsistent ? centres : sortByName(chunks.flat());
 }

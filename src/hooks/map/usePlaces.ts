@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 
 import type { CentreType, Place } from '@/domain/map/centre';
 import type { Point } from '@/domain/map/point';
-import { byName, nearestFirst } from '@/domain/map/ranking';
+import { nearestFirst } from '@/domain/map/ranking';
 import { searchPlaces } from '@/domain/map/searchPlaces';
 import { watchOffices } from '@/services/offices/offices';
 
@@ -34,15 +34,14 @@ interface PlaceSearch {
   found: Place[];
 }
 
-/** Places in a list's order, narrowed by what is typed. From an origin only approved centres are ranked. */
+/** `places` filtered by the typed query, in their given order. With an `origin`, approved centres by distance. */
 export function usePlaceSearch(places: Place[], origin: Point | null): PlaceSearch {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
   const ordered = useMemo(() => {
+    if (!origin) return places;
     const approved = places.filter(({ pending }) => !pending);
-    return origin
-      ? nearestFirst(approved, origin)
-      : places.filter(({ pending }) => pending).concat(byName(approved));
+    return nearestFirst(approved, origin);
   }, [places, origin]);
   return { typed, setTyped, found: useMemo(() => searchPlaces(ordered, query), [ordered, query]) };
 }
