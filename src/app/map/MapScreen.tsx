@@ -25,9 +25,18 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
   const list = focus.list || !hasMap;
   const { data, status, opened, keptSince, retry } = centres;
 
+  const addOfficeButton = (
+    <IconButton
+      icon="add"
+      color="onBrand"
+      label={t('offices.add')}
+      onPress={() => navigation.navigate('AddOffice')}
+    />
+  );
+
   if (!data && (status === 'offline' || status === 'error')) {
     return (
-      <Screen tab title={t('common.tabs.Map')}>
+      <Screen tab title={t('common.tabs.Map')} actions={addOfficeButton}>
         {keptSince ? (
           <StatePanel icon="time-outline" title={t('map.expired.title')} text={t('map.expired.text')}>
             <Button label={t('common.retry')} onPress={retry} />
@@ -47,12 +56,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
   const actions = (
     <>
       {list ? (
-        <IconButton
-          icon="add"
-          color="onBrand"
-          label={t('offices.add')}
-          onPress={() => navigation.navigate('AddOffice')}
-        />
+        addOfficeButton
       ) : (
         <IconButton
           icon="search"

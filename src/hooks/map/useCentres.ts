@@ -4,6 +4,7 @@ import type { Centre } from '@/domain/map/centre';
 import { isFresh } from '@/domain/map/keptList';
 import { followCentres } from '@/services/map/centres';
 import { centresStore, openCentres } from '@/stores/centres';
+import { centresDownloadStore } from '@/stores/centresDownload';
 import { networkStore, onReconnect } from '@/stores/network';
 import type { Live } from '@/types/live';
 
@@ -20,12 +21,15 @@ export interface Centres extends Live<Centre[]> {
 export function useCentres(): Centres {
   useEffect(() => void openCentres(), []);
   const { centres, checkedAt, opened } = centresStore();
+  const receiving = centresDownloadStore((state) => state.receiving);
   const { online, chances } = networkStore();
   // A listener that lived through days in the background is no proof that the list is current.
   const sync = useLive(['centres', chances], opened ? followCentres : null);
   const fresh = useSyncExternalStore(onReconnect, () => isFresh(checkedAt, Date.now()));
 
-  const status = online || sync.status === 'error' ? sync.status : 'offline';
+  // `useLive` times out on the whole download, even while its pages are arriving.
+  const syncStatus = receiving && sync.status === 'offline' ? 'loading' : sync.status;
+  const status = online || syncStatus === 'error' ? syncStatus : 'offline';
   const unreachable = status === 'offline' || status === 'error';
   return {
     ...sync,

@@ -11,21 +11,26 @@ import {
 } from 'firebase/firestore';
 
 import type { CentreEntry } from '@/domain/map/centre';
+import { SECOND } from '@/domain/time';
 import { applyChanges, centresStore } from '@/stores/centres';
+import { centresDownloadStore } from '@/stores/centresDownload';
 import type { Cursor } from '@/stores/centresStorage';
 import type { Watch } from '@/types/live';
 
 import { asRefusal, collectionAt, entityOf } from '../documents';
 
-const CHANGES_A_PAGE = 1000;
+/** The first page is small, so that on a slow connection it arrives before the server counts as unreachable. */
+const FIRST_PAGE_SIZE = 200;
+const PAGE_SIZE = 1000;
+const PAGE_TIMEOUT = 60 * SECOND;
 
-function changesAfter(cursor: Cursor | null): Query {
+function queryChanges(cursor: Cursor | null, pageSize: number): Query {
   return query(
     collectionAt('centres'),
     orderBy('updatedAt'),
     orderBy(documentId()),
     ...(cursor ? [startAfter(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.id)] : []),
-    limit(CHANGES_A_PAGE),
+    limit(pageSize),
   );
 }
 
@@ -36,23 +41,37 @@ function cursorAt(change: QueryDocumentSnapshot): Cursor {
 
 /** Keeps the opened list up to date by reading only what changed, and reports each time that it has caught up. */
 export const followCentres: Watch<true> = (onCaughtUp, onError) => {
-  const listen = (cursor: Cursor | null): (() => void) =>
+  let pageTimer: ReturnType<typeof setTimeout> | undefined;
+  const setReceiving = (receiving: boolean): void => {
+    clearTimeout(pageTimer);
+    if (receiving) pageTimer = setTimeout(() => setReceiving(false), PAGE_TIMEOUT);
+    centresDownloadStore.setState({ receiving });
+  };
+
+  const subscribeToPage = (cursor: Cursor | null, pageSize: number): (() => void) =>
     onSnapshot(
-      changesAfter(cursor),
+      queryChanges(cursor, pageSize),
       { includeMetadataChanges: true },
       ({ docs, metadata }) => {
         // An answer from the cache says nothing of the server, so it must not renew the list's age.
         if (metadata.fromCache) return;
         const last = docs.at(-1);
-        const reached = last ? cursorAt(last) : cursor;
-        const complete = docs.length < CHANGES_A_PAGE;
-        void applyChanges(docs.map(entityOf<CentreEntry>), reached, complete);
+        const nextCursor = last ? cursorAt(last) : cursor;
+        const complete = docs.length < pageSize;
+        void applyChanges(docs.map(entityOf<CentreEntry>), nextCursor, complete);
+        setReceiving(!complete);
         if (complete) return onCaughtUp(true);
-        stop();
-        stop = listen(reached);
+        unsubscribe();
+        unsubscribe = subscribeToPage(nextCursor, PAGE_SIZE);
       },
-      (error) => onError(asRefusal(error)),
+      (error) => {
+        setReceiving(false);
+        onError(asRefusal(error));
+      },
     );
-  let stop = listen(centresStore.getState().cursor);
-  return () => stop();
+  let unsubscribe = subscribeToPage(centresStore.getState().cursor, FIRST_PAGE_SIZE);
+  return () => {
+    setReceiving(false);
+    unsubscribe();
+  };
 };
