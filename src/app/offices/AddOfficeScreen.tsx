@@ -19,7 +19,8 @@ export function AddOfficeScreen(): ReactElement {
         {t('offices.form.intro')}
       </Copy>
       <DraftNotice form={form} />
-      <PlaceFields form={form} types={OFFICE_TYPES}>
+      {/* Clearing the draft remounts the fields, which discards their previous pin. */}
+      <PlaceFields key={String(form.restored)} form={form} types={OFFICE_TYPES}>
         {(submit) => <SubmitBlock form={{ ...form, submit }} purpose="office" />}
       </PlaceFields>
     </Screen>

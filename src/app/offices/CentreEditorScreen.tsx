@@ -37,7 +37,8 @@ export function CentreEditorScreen({
   return (
     <Screen title={t(`offices.editor.${params.kind}`)} layout="form" offlineText={t('requests.form.offline')}>
       <DraftNotice form={form} />
-      <PlaceFields form={form} types={CENTRE_TYPES} onPin={followPin}>
+      {/* Clearing the draft remounts the fields, which discards their previous pin. */}
+      <PlaceFields key={String(form.restored)} form={form} types={CENTRE_TYPES} onPin={followPin}>
         {(submit) => (
           <>
             <SelectField
