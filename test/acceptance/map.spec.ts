@@ -37,6 +37,8 @@ test('check 8: with location denied, Nearest asks for a city and sorts by distan
   await phone.button(/^Kazan/).click();
 
   await expect.poll(async () => (await rows(phone))[0]?.text).toContain('Казань');
+  // Haversine distance from Kazan (55.789, 49.122) to the seeded centre (55.816038, 49.173312).
+  expect(await rows(phone)).toContainEqual({ text: expect.stringContaining('Центр «Казань»'), km: 4.4 });
   const distances = (await rows(phone)).map(({ km }) => km);
   expect(distances.length).toBeGreaterThan(4);
   expect(distances).toEqual([...distances].sort((one, other) => one - other));

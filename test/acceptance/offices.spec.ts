@@ -69,7 +69,7 @@ test('check 9: an address that cannot be geocoded takes a manual pin, and only i
       consentAt: expect.any(Number),
     },
   ]);
-  const stranger = await openPhone();
+  const stranger = await openPhone({ account: await makeAccount() });
   await openList(stranger, name);
   await expect(stranger.text('Nothing found')).toBeVisible();
 
@@ -181,7 +181,7 @@ test('support adds, edits and removes a regional centre', async ({ openPhone }) 
     .toMatchObject([{ type: 'regional', countryCode: 'DE', lat: 52.5, lng: 13.4, phone: '+493023125000' }]);
   await button(name).click();
   await button('Remove from the map').click();
-  await expect(page.getByRole('dialog')).toContainText(`${name} disappears`);
+  await expect(page.getByRole('dialog')).toContainText(`${name} will disappear`);
   await inDialog(agent, 'Remove').click();
   await expect(agent.text('Nothing found')).toBeVisible();
   expect(await stored()).toEqual([]);

@@ -1,13 +1,15 @@
 import '@rnmapbox/maps/setup-jest';
 
-import { MapView } from '@rnmapbox/maps';
+import { Images, MapView } from '@rnmapbox/maps';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, NativeModules, Platform } from 'react-native';
 
 import { MapScreen } from '@/app/map/MapScreen';
 import { PinSheet } from '@/app/offices/PinSheet';
+import { usePendingPlaces } from '@/hooks/map/usePlaces';
 import { withToken } from '@/phone/map/withToken';
-import { applyChanges, openCentres } from '@/stores/centres';
+import { applyChanges, centresStore, openCentres } from '@/stores/centres';
+import { NO_CENTRES } from '@/stores/centresStorage';
 import { mapFocusStore } from '@/stores/centresView';
 
 import { renderScreen } from './support/renderScreen';
@@ -18,6 +20,10 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
   findNodeHandle: () => 1,
 }));
 jest.mock('@/services/map/centres', () => ({ followCentres: () => () => {} }));
+jest.mock('@/hooks/map/usePlaces', () => ({
+  ...jest.requireActual('@/hooks/map/usePlaces'),
+  usePendingPlaces: jest.fn(),
+}));
 jest.mock('@/services/call', () => ({
   call: async () => ({ lat: 55.79, lng: 49.12, exact: false, source: 'openStreetMap' }),
 }));
@@ -67,7 +73,9 @@ beforeEach(async () => {
   jest.clearAllMocks();
   mapbox.setAccessToken.mockResolvedValue('pk.token');
   mapFocusStore.setState(mapFocusStore.getInitialState());
+  jest.mocked(usePendingPlaces).mockReturnValue([]);
   await openCentres();
+  centresStore.setState(NO_CENTRES);
   await applyChanges(CENTRES, null, true);
 });
 
@@ -101,6 +109,28 @@ test('the source is clustered, and gets each centre with its type, longitude fir
     { type: 'Feature', geometry, properties: { id: 'north', kind: 'regional' } },
     { type: 'Feature', geometry, properties: { id: 'south', kind: 'office' } },
   ]);
+});
+
+describe('with a marker of each kind', () => {
+  const getMarkerKinds = () =>
+    JSON.parse(native('onMapboxShapeSourcePress').shape).features.map(({ properties }) => properties.kind);
+
+  beforeEach(async () => {
+    jest
+      .mocked(usePendingPlaces)
+      .mockReturnValue([{ ...common, id: 'own', name: 'Мой', type: 'office', pending: true }]);
+    await applyChanges([{ ...common, id: 'west', name: 'Запад', type: 'representative' }], null, true);
+    await open(MapScreen);
+  });
+
+  test('the source gets every kind', () => {
+    expect(getMarkerKinds()).toEqual(['pending', 'representative', 'regional', 'office']);
+  });
+
+  test('each kind has a registered image', () => {
+    const { images } = screen.UNSAFE_getByType(Images).props;
+    for (const kind of getMarkerKinds()) expect(images[kind]).toBeTruthy();
+  });
 });
 
 test('a tapped cluster is zoomed until it parts', async () => {

@@ -18,7 +18,7 @@ export interface PlaceValues {
   pin: Point | null;
 }
 
-/** The form of a suggested office. Once sent, its screen gives way to "Office sent". */
+/** The form of a suggested office. After submission, `OfficeSent` replaces its screen. */
 export function useOfficeForm(): SubmissionForm<PlaceValues> {
   const { t } = useTranslation();
   const navigation = useNavigation();

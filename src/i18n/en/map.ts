@@ -16,12 +16,12 @@ export const map = {
   directions: 'Directions',
   call: 'Call {{phone}}',
   showOnMap: 'Show on the map',
-  onlyYou: 'Only you see this office until support approves it.',
+  onlyYou: 'Only you can see this office until support approves it.',
   origin: { title: 'Distances from', device: 'your location', clear: 'Stop sorting by distance' },
   position: {
     denied: 'Zveno has no access to your location.',
     unavailable: 'Could not find your location.',
-    chooseCity: 'Choose a city, and we will measure from there.',
+    chooseCity: 'Choose a city, and we will show distances from there.',
   },
   city: {
     title: 'Choose a city',
@@ -38,6 +38,6 @@ export const map = {
   noMatch: { text: 'Try another name, town or type.', reset: 'Show all centres' },
   empty: {
     title: 'No centres yet',
-    text: 'Know of an office? Add it, and it appears here once support has checked it.',
+    text: 'Know of an office? Add it, and it will appear here once support has checked it.',
   },
 };

@@ -10,7 +10,7 @@ export const offices = {
     addressHint: 'Town, street, building and office number',
     pin: 'Place on the map',
     noPin: 'Set the pin',
-    pinConfirmed: 'The pin is confirmed. Tap to move it',
+    pinConfirmed: 'Pin confirmed. Tap to move it',
     phone: 'Phone (optional)',
     hours: 'Opening hours (optional)',
     hoursHint: 'For example: Mon–Sat 10:00–20:00',
@@ -18,12 +18,12 @@ export const offices = {
   pin: {
     searching: 'Looking for the address',
     state: {
-      exact: 'We found the address. Check that the pin stands at the entrance.',
-      rough: 'This is only the area. Drag the map until the pin stands on the building.',
-      chosen: 'Confirm if the pin stands on the right building.',
+      exact: 'We found the address. Check that the pin is at the entrance.',
+      rough: 'We found only the area. Drag the map until the pin is on the building.',
+      chosen: 'If the pin is on the right building, confirm it.',
       notFound: 'We could not find this address. Drag the map to place the pin by hand.',
-      unreachable: 'Address search did not answer. Drag the map to place the pin by hand.',
-      tooFar: 'Zoom in closer, so that the pin is exact.',
+      unreachable: 'Address search is not responding. Drag the map to place the pin by hand.',
+      tooFar: 'Zoom in to place the pin precisely.',
     },
     noMap: 'Use your location if you are there now, or paste the coordinates from a maps app.',
     zoomIn: 'Zoom in',
@@ -35,20 +35,23 @@ export const offices = {
     confirm: 'Confirm the pin',
   },
   sent: {
-    title: 'Office sent',
+    title: 'Office submitted',
     text: 'Thank you for keeping the map up to date.',
-    pending: 'For now only you see it, marked as pending.',
-    check: 'Support checks the address and the pin.',
-    publish: 'Once approved, it appears on everyone’s map.',
+    pending: 'For now, only you can see it, marked as pending.',
+    check: 'Support will check the address and the pin.',
+    publish: 'Once approved, it will appear on everyone’s map.',
   },
   moderation: {
     shelf: 'What to show',
     shelves: { pending: 'Pending', centres: 'All centres', approved: 'Approved', rejected: 'Rejected' },
-    clear: { title: 'All caught up', text: 'Offices that people suggest appear here by themselves.' },
-    none: { title: 'No such offices', text: 'Offices move here once they are decided.' },
+    clear: { title: 'All caught up', text: 'Offices that people suggest will appear here.' },
+    none: { title: 'No such offices', text: 'Offices move here once they have been reviewed.' },
     review: 'Review',
     title: 'Suggested office',
-    gone: { title: 'This office is gone', text: 'Its sender erased it, or its storage period has ended.' },
+    gone: {
+      title: 'This office is no longer available',
+      text: 'The submitter deleted it, or its retention period has ended.',
+    },
     consent: 'Consent given · {{moment}}',
     closeBy: 'Centres within {{km}} km',
     nothingClose: 'There are none.',
@@ -63,7 +66,7 @@ export const offices = {
       },
       misplaced: {
         label: 'Wrong pin',
-        text: 'The pin does not match the address. Check both and send the office again.',
+        text: 'The pin does not match the address. Check both and submit the office again.',
       },
     },
   },
@@ -75,7 +78,7 @@ export const offices = {
     remove: 'Remove from the map',
     removeQuestion: {
       title: 'Remove this centre?',
-      text: '{{name}} disappears from everyone’s map, and importing the company’s list will not bring it back.',
+      text: '{{name}} will disappear from everyone’s map, and importing the company’s list will not bring it back.',
       action: 'Remove',
     },
     removed: 'Centre removed',
@@ -83,6 +86,6 @@ export const offices = {
 };
 
 export const officeRefusals: Record<OfficeRefusal, string> = {
-  officeClosed: 'This office has already been decided or withdrawn.',
+  officeClosed: 'This office has already been reviewed or withdrawn.',
   centreRemoved: 'This centre has been removed from the map.',
 };
