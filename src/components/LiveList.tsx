@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import type { Live, Paged } from '@/types/live';
 
 import { Awaiting } from './Awaiting';
 import { Notice } from './Notice';
+import { VirtualList } from './VirtualList';
 
 interface LiveListProps<Item> {
   live: Live<Item[]> | Paged<Item>;
@@ -31,7 +31,7 @@ export function LiveList<Item extends { id: string }>(props: LiveListProps<Item>
   const paged = 'loadMore' in live ? live : null;
   const stopped = live.data && live.status === 'error';
   return (
-    <FlashList
+    <VirtualList
       data={live.data}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => renderItem(item)}

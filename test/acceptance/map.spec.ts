@@ -82,10 +82,18 @@ test('a cluster opens on a tap, and centres at one point are listed', async ({ o
   const phone = await openPhone();
   const { page, button } = phone;
   await openMap(phone);
-  const largest = async () => Math.max(...(await clusters(phone).allInnerTexts()).map(Number));
-  const before = await largest();
-  await exactButton(phone, `${before} centres`).first().click();
-  await expect.poll(largest).toBeLessThan(before);
+  const getClusterSizes = async () => (await clusters(phone).allInnerTexts()).map(Number);
+  // The markers are redrawn whenever a parallel test changes a centre.
+  let tappedSize = 0;
+  await expect(async () => {
+    tappedSize = Math.max(...(await getClusterSizes()));
+    await exactButton(phone, `${tappedSize} centres`).first().click({ timeout: 5000 });
+  }).toPass({ timeout: 30_000 });
+  await expect(async () => {
+    const largestSize = Math.max(...(await getClusterSizes()));
+    expect(largestSize).toBeGreaterThan(1);
+    expect(largestSize).toBeLessThan(tappedSize);
+  }).toPass({ timeout: 30_000 });
 
   await openList(phone, first.name);
   await page.getByRole('radio', { name: 'Offices' }).click();

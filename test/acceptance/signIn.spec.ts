@@ -76,7 +76,7 @@ test('a wrong, over-tried and expired code each say so, and a lost reply can be 
   await page.route('**/verifySignInCode', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await codeField(phone).fill((await inboxOf(account.phone))[0].text);
   await expect(text(/^The server did not answer/)).toBeVisible();
-  expect((await phone.stored('session')).user).toBeNull();
+  expect(await phone.stored('session')).toBeUndefined();
   await button('Sign in').click();
   await expect(text(account.fullName)).toBeVisible();
 });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { Copy } from '@/components/Copy';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { SectionTitle } from '@/components/SectionTitle';
+import { VirtualList } from '@/components/VirtualList';
 import { membersOf, MIN_MEMBERS, type Person } from '@/domain/businessChats/businessChat';
 import { useBlockedIds } from '@/hooks/businessChats/useBlocking';
 import { useBusinessChat } from '@/hooks/businessChats/useBusinessChat';
@@ -53,7 +53,7 @@ export function ChatDetailsScreen({ route }: ScreenProps<'ChatDetails'>): ReactE
       .join(' · ');
   return (
     <Screen title={title} layout="bare">
-      <FlashList
+      <VirtualList
         data={members}
         keyExtractor={(member) => member.uid}
         renderItem={({ item: member, index }) => (

@@ -32,7 +32,7 @@ export function MapControls({ centreCount, nearest, filter }: MapControlsProps):
         <MapButton icon="add" label={t('offices.add')} onPress={() => navigate('AddOffice')} />
       </View>
       {centreCount === undefined && (
-        <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.brandText} />
+        <ActivityIndicator accessibilityLabel={t('common.loading')} size="large" color={colors.brandText} />
       )}
       {centreCount === 0 ? (
         <Notice title={t('map.empty.title')} text={t('map.empty.text')} />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/ListRow';
 import { SearchField } from '@/components/SearchField';
 import { StatePanel } from '@/components/StatePanel';
+import { VirtualList } from '@/components/VirtualList';
 import { countryName, searchCountries } from '@/domain/countries';
 import { useLocale } from '@/hooks/useLocale';
 import { space } from '@/styles/theme';
@@ -38,7 +38,7 @@ export function CountryPicker({ selected, onPick, onClose }: CountryPickerProps)
           onSubmit={() => typed && pick(codes[0])}
         />
       </View>
-      <FlashList
+      <VirtualList
         // A new search starts at the top.
         key={typed}
         data={codes}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import { Awaiting } from '../Awaiting';
 import { ListRow } from '../ListRow';
 import { SearchField } from '../SearchField';
 import { StatePanel } from '../StatePanel';
+import { VirtualList } from '../VirtualList';
 
 export interface MemberPickerProps {
   contacts: Live<Contact[]>;
@@ -52,7 +52,7 @@ export function MemberPicker({ contacts, picked, onChange, header }: MemberPicke
     />
   );
   return (
-    <FlashList
+    <VirtualList
       data={searching ? everyone?.filter(({ name }) => matchesName(typed, name)) : everyone}
       keyExtractor={({ uid }) => uid}
       renderItem={({ item: { uid, name, inFirstLine } }) => (

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import type { Line } from '@/domain/chat/timeline';
 import { colors, radius, shadows, space } from '@/styles/theme';
 
 import { IconButton } from '../IconButton';
+import { VirtualList } from '../VirtualList';
 
 interface MessageListProps {
   /** Oldest first. */
@@ -52,7 +53,7 @@ export function MessageList({ lines, renderLine, onOldestReached }: MessageListP
 
   return (
     <View onLayout={follow} style={styles.frame}>
-      <FlashList
+      <VirtualList
         ref={list}
         data={lines}
         keyExtractor={({ id }) => id}
