@@ -6,7 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashBoundary, CrashReporter } from '@/app/shell/CrashBoundary';
 import { Launch, type LaunchProps } from '@/app/shell/Launch';
 import { useLaunch } from '@/hooks/useLaunch';
-import { i18n } from '@/i18n/texts';
+import { i18n } from '@/i18n/i18n';
 
 interface Entry extends LaunchProps {
   /** Wraps the whole app. */

@@ -1,3 +1,6 @@
+// Adds the texts that Home does not need.
+import '@/i18n/texts';
+
 import { QueryClientProvider } from '@tanstack/react-query';
 
 import type { Core } from '@/app/shell/Launch';

@@ -8,8 +8,8 @@ import { colors, radius, shadows, space } from '@/styles/theme';
 import { Copy } from './Copy';
 import { Icon } from './Icon';
 
-/** Below the header, so that its buttons stay within reach. */
-const TOP_OFFSET = 72;
+/** Below the header and the top tabs, so that a toast blocks neither. */
+const TOP_OFFSET = 120;
 
 const TYPES = {
   success: { icon: 'checkmark-circle', visibilityTime: 2500 },

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { colors, space } from '@/styles/theme';
+import { colors, size, space } from '@/styles/theme';
 
 import { Copy } from './Copy';
 import { CountBadge } from './CountBadge';
@@ -18,8 +18,16 @@ export function TopTabs<Value extends string>({
   selected,
   onSelect,
 }: TopTabsProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const offsetByTab = useRef(new Map<Value, number>());
+  const selectTab = (value: Value): void => {
+    // Scrolls a partly hidden tab into view, and leaves part of the previous tab tappable.
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, (offsetByTab.current.get(value) ?? 0) - size.control) });
+    onSelect(value);
+  };
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
@@ -31,7 +39,8 @@ export function TopTabs<Value extends string>({
             key={value}
             role="tab"
             aria-selected={value === selected}
-            onPress={() => onSelect(value)}
+            onLayout={({ nativeEvent }) => offsetByTab.current.set(value, nativeEvent.layout.x)}
+            onPress={() => selectTab(value)}
             style={[styles.tab, value === selected && styles.current]}
           >
             <Copy variant="label" color={value === selected ? 'text' : 'textSecondary'}>

@@ -19,22 +19,26 @@ interface Tour {
 
 /** Walks through a section's screens in each language and at each width. */
 export function tour(section: string, walk: (tour: Tour) => Promise<void>) {
-  for (const [locale, width] of VARIANTS) {
-    test(`${section} ${locale}-${width}`, ({ openPhone }) =>
-      walk({
-        locale,
-        open: (options) => openPhone({ locale, width, ...options }),
-        shoot: async ({ page }, name) => {
-          await page.waitForTimeout(ANIMATIONS_END);
-          await page.screenshot({ path: `build/screenshots/${locale}-${width}/${section}-${name}.png` });
-          const axe = new AxeBuilder({ page })
-            .setLegacyMode()
-            .options({ iframes: false, resultTypes: ['violations'] });
-          const serious = (await axe.analyze()).violations
-            .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-            .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
-          expect.soft(serious, name).toEqual([]);
-        },
-      }));
-  }
+  test.describe(section, () => {
+    // The variants of a section create identical sample data, so they must not run in parallel.
+    test.describe.configure({ mode: 'default' });
+    for (const [locale, width] of VARIANTS) {
+      test(`${locale}-${width}`, ({ openPhone }) =>
+        walk({
+          locale,
+          open: (options) => openPhone({ locale, width, ...options }),
+          shoot: async ({ page }, name) => {
+            await page.waitForTimeout(ANIMATIONS_END);
+            await page.screenshot({ path: `build/screenshots/${locale}-${width}/${section}-${name}.png` });
+            const axe = new AxeBuilder({ page })
+              .setLegacyMode()
+              .options({ iframes: false, resultTypes: ['violations'] });
+            const serious = (await axe.analyze()).violations
+              .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+              .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+            expect.soft(serious, name).toEqual([]);
+          },
+        }));
+    }
+  });
 }

@@ -1,3 +1,5 @@
+import '@/i18n/texts';
+
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
@@ -7,7 +9,7 @@ import { ScrollView, View } from 'react-native';
 
 import { PartsContext } from '@/contexts/PartsContext';
 import { QuestionProvider } from '@/contexts/QuestionContext';
-import { i18n } from '@/i18n/texts';
+import { i18n } from '@/i18n/i18n';
 import { queryClient } from '@/services/queryClient';
 import type { Parts } from '@/types/parts';
 
