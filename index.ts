@@ -5,10 +5,12 @@ import { settings } from '@/config/settings';
 import { createApp } from '@/createApp';
 import { startCrashReports } from '@/phone/crashReports';
 import { holdSplashScreen } from '@/phone/splashScreen';
+import { useLanguageCodes } from '@/phone/useLanguageCodes';
 
 registerRootComponent(
   createApp({
     Root: KeyboardProvider,
+    useLanguageCodes,
     reportError: startCrashReports(settings.sentryDsn),
     hideSplashScreen: holdSplashScreen(),
     loadCore: () => import('@/phone/core'),

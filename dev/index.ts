@@ -3,10 +3,12 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { createApp } from '@/createApp';
 import { holdSplashScreen } from '@/phone/splashScreen';
+import { useLanguageCodes } from '@/phone/useLanguageCodes';
 
 registerRootComponent(
   createApp({
     Root: KeyboardProvider,
+    useLanguageCodes,
     reportError: console.error,
     hideSplashScreen: holdSplashScreen(),
     loadCore: () => import('./phoneCore'),

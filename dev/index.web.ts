@@ -4,5 +4,10 @@ import { Fragment } from 'react';
 import { createApp } from '@/createApp';
 
 registerRootComponent(
-  createApp({ Root: Fragment, reportError: console.error, loadCore: () => import('./web/core') }),
+  createApp({
+    Root: Fragment,
+    useLanguageCodes: () => navigator.languages.map((tag) => tag.replace(/-.*/, '')),
+    reportError: console.error,
+    loadCore: () => import('./web/core'),
+  }),
 );

@@ -11,13 +11,21 @@ import { i18n } from '@/i18n/i18n';
 interface Entry extends LaunchProps {
   /** Wraps the whole app. */
   Root: ComponentType<{ children: ReactNode }>;
+  /** The device's languages, most preferred first. */
+  useLanguageCodes: () => (string | null)[];
   reportError: (error: unknown) => void;
   hideSplashScreen?: () => void;
 }
 
-export function createApp({ Root, reportError, hideSplashScreen, loadCore }: Entry): ComponentType {
+export function createApp({
+  Root,
+  useLanguageCodes,
+  reportError,
+  hideSplashScreen,
+  loadCore,
+}: Entry): ComponentType {
   return function Zveno(): ReactElement {
-    const launched = useLaunch();
+    const launched = useLaunch(useLanguageCodes());
     useEffect(() => {
       if (launched) hideSplashScreen?.();
     }, [launched]);

@@ -24,6 +24,8 @@ function launch(
   output: 'inherit' | 'pipe',
   { cwd, env }: Launch,
 ): ChildProcess {
+  // `exit` stops only the children that exist when it is called.
+  if (stopping) throw new Error(`Cannot start ${command} during shutdown`);
   const child = spawn(command, args, {
     cwd,
     env: { ...process.env, ...LOCAL_ENVIRONMENT, ...env },

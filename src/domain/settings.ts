@@ -12,7 +12,7 @@ export interface Team {
   timeZone: string;
 }
 
-export interface FirebaseProject {
+interface FirebaseProject {
   projectId: string;
   apiKey: string;
   appId: string;

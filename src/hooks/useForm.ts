@@ -9,7 +9,7 @@ import { reasonOf, Refusal, type RefusalReason } from '@/domain/refusals';
 import { failureText, faultText } from '@/i18n/failureText';
 import { networkStore } from '@/stores/network';
 
-export interface FieldProps {
+interface FieldProps {
   ref: (input: TextInput | null) => void;
   value: string;
   error: string | undefined;

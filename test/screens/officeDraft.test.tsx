@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { AddOfficeScreen } from '@/app/offices/AddOfficeScreen';
 import { CentreEditorScreen } from '@/app/offices/CentreEditorScreen';
-import { i18n } from '@/i18n/texts';
+import { i18n } from '@/i18n/i18n';
 import { saveDraft } from '@/stores/drafts';
 
 import { renderScreen } from './support/renderScreen';

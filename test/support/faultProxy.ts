@@ -10,7 +10,7 @@ import { PORTS } from '../../dev/settings';
  * `neverRespond`: the request is accepted and never forwarded.
  * `refuseConnections`: the connection is reset, as while a server restarts.
  */
-export type Fault = 'none' | 'dropResponses' | 'delayResponses' | 'neverRespond' | 'refuseConnections';
+type Fault = 'none' | 'dropResponses' | 'delayResponses' | 'neverRespond' | 'refuseConnections';
 
 const RESPONSE_DELAY_MS = 800;
 const EMULATOR_PORTS: number[] = [PORTS.auth, PORTS.firestore, PORTS.functions];

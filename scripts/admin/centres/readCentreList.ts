@@ -23,7 +23,7 @@ export interface ListedCentre {
   absentFields: (keyof CentreDetails)[];
 }
 
-export interface CentreList {
+interface CentreList {
   centres: ListedCentre[];
   /** One for each bad row, with its line and cause. */
   faults: string[];

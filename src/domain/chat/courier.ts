@@ -10,7 +10,7 @@ interface OutboxStore {
   subscribe: (listener: () => void) => () => void;
 }
 
-export interface Courier {
+interface Courier {
   /** Cuts every pause short, as when the network is back. */
   hurry: () => void;
   stop: () => void;

@@ -1,6 +1,6 @@
 import { find } from 'linkifyjs';
 
-export interface TextPart {
+interface TextPart {
   text: string;
   /** Null for plain words. */
   url: string | null;

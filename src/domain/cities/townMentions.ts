@@ -6,7 +6,7 @@ import { findTownsByName } from './townNames';
 /** How strongly the context indicates that a name denotes a town and not a street or a village. */
 export const CONFIDENCE = { none: 0, weak: 1, inline: 2, delimited: 3, marked: 4 } as const;
 
-export interface TownMention {
+interface TownMention {
   /** The tokens that spell the name. */
   words: string[];
   /** Every listed town of that name, largest first. */

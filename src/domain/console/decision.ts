@@ -3,7 +3,7 @@ import { object } from 'yup';
 import type { InputSchema } from '../checkInput';
 import { httpsUrlField, optional, paragraphsField } from '../fields';
 
-export const MAX_NOTE_LENGTH = 1000;
+const MAX_NOTE_LENGTH = 1000;
 
 export type Verdict = 'processed' | 'approved' | 'rejected';
 

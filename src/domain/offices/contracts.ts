@@ -33,8 +33,6 @@ export const centreSchema = officeSchema.shape({
   hours: optional(lineField(MAX_LENGTH.hours)),
 });
 
-export type CentreInput = InferType<typeof centreSchema>;
-
 export const submitOfficeSchema = officeSchema.concat(envelopeSchema);
 export const placeIdSchema = object({ id: idField() });
 export const editSchema = centreSchema.concat(placeIdSchema);

@@ -18,7 +18,7 @@ export function codeInLink(link: string): string | null {
   return IN_LINK.exec(link)?.[1] ?? null;
 }
 
-export type CodeFault = 'length' | 'alphabet';
+type CodeFault = 'length' | 'alphabet';
 type CodeReading = { code: string; fault?: undefined } | { code?: undefined; fault: CodeFault };
 
 /** Reads a code typed in any case or spacing, or pasted with its link or the whole message. */

@@ -12,7 +12,7 @@ import {
 import { LINK_KEYS, type LinkItem } from '../links';
 import { MAX_POST_LENGTH } from './news';
 
-export const MAX_LABEL_LENGTH = 40;
+const MAX_LABEL_LENGTH = 40;
 
 export const postContentSchema = object({
   title: lineField(MAX_POST_LENGTH.title),

@@ -1,6 +1,6 @@
 import { schemeOf } from './address';
 
-export type LinkVerdict =
+type LinkVerdict =
   | { action: 'load' | 'block' }
   /** Phones refuse plain http in a web view, so the page is tried over https. */
   | { action: 'upgrade'; url: string }

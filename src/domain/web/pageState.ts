@@ -24,7 +24,7 @@ export type PageEvent =
   | { type: 'processDied' }
   | { type: 'remounted'; url: string };
 
-export interface PageState extends PagePlace {
+interface PageState extends PagePlace {
   /** The view is made anew when `count` changes, and at no other time is it given an address. */
   mount: { count: number; source: string };
   requested: string | null;

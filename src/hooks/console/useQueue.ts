@@ -16,7 +16,7 @@ const SCREENFUL = 5;
 type Choice = Omit<QueueFilter, 'search'>;
 const EVERYTHING: Choice = { shelf: 'all', kind: null };
 
-export interface Queue extends QueueFilter {
+interface Queue extends QueueFilter {
   requests: Paged<QueuedRequest>;
   typed: string;
   setTyped: (typed: string) => void;

@@ -18,7 +18,7 @@ import { usePageLinks } from './usePageLinks';
 
 const ANSWER_WAIT = 20 * SECOND;
 
-export interface WebPage {
+interface WebPage {
   /** Changes when the view is to be made anew. */
   viewKey: number;
   view: Omit<PageViewProps, 'title'>;
