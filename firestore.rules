@@ -140,7 +140,7 @@ service cloud.firestore {
           && isTextUpTo(request.resource.data.text, 2000);
       }
 
-      function movesOwnMarker(uid) {
+      function isValidMarkerWrite(uid) {
         return isUser(uid)
           && takesPart()
           && request.resource.data.keys().hasOnly(['uid', 'readAt'])
@@ -151,12 +151,12 @@ service cloud.firestore {
 
       match /threadMarkers/{uid} {
         allow read: if readsChat();
-        allow create, update: if isThread() && movesOwnMarker(uid);
+        allow create, update: if isThread() && isValidMarkerWrite(uid);
       }
 
       match /readMarkers/{uid} {
         allow read: if readsChat();
-        allow create, update: if !isThread() && movesOwnMarker(uid);
+        allow create, update: if !isThread() && isValidMarkerWrite(uid);
       }
     }
 

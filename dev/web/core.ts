@@ -22,7 +22,7 @@ export const core = createCore({
     PageView: FramePageView,
     SiteStorageCleaner,
     KeyboardScroll: ScrollView,
-    KeyboardRoom: View,
+    KeyboardAvoidingContainer: View,
     openUrl,
     share,
     clearCookies,

@@ -48,12 +48,11 @@ function readName(typed: string): Reading {
 
 function readPartnerId(typed: string): Reading {
   const value = cleanLine(typed)
-    .replace(/^(№|#|id[\s:№#]+)/i, '')
+    .replace(/^(№|#|(id|no)[\s:.№#]+)/i, '')
     .normalize('NFKC')
     .replace(/\p{Pd}/gu, '-')
     .replaceAll(' ', '')
-    .toUpperCase()
-    .replace(/^(ID|NO\.?)(?=\d)/, '');
+    .toUpperCase();
   const isValid = /^[\p{L}\p{N}][\p{L}\p{N}-]*$/u.test(value) && /\d/.test(value);
   return isValid ? { value } : { fault: 'partnerIdInvalid' };
 }

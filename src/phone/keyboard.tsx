@@ -11,6 +11,8 @@ export function KeyboardScroll(props: ScrollViewProps): ReactElement {
 }
 
 // `automaticOffset` is not used: it can measure the view before Fabric has attached it, and gets y = 0.
-export function KeyboardRoom(props: ViewProps & { keyboardVerticalOffset?: number }): ReactElement {
+export function KeyboardAvoidingContainer(
+  props: ViewProps & { keyboardVerticalOffset?: number },
+): ReactElement {
   return <KeyboardAvoidingView behavior="padding" {...props} />;
 }

@@ -4,7 +4,7 @@ import { Share } from 'react-native';
 
 import type { Parts } from '@/types/parts';
 
-import { KeyboardRoom, KeyboardScroll } from './keyboard';
+import { KeyboardAvoidingContainer, KeyboardScroll } from './keyboard';
 import { mapParts } from './map/mapParts';
 import { SiteStorageCleaner } from './SiteStorageCleaner';
 import { WebPageView } from './WebPageView';
@@ -14,7 +14,7 @@ export const phoneParts: Parts = {
   PageView: WebPageView,
   SiteStorageCleaner,
   KeyboardScroll,
-  KeyboardRoom,
+  KeyboardAvoidingContainer,
   openUrl: (url) => openURL(url),
   // Android drops a separate `url`, so a link goes in the message.
   share: (message) => Share.share({ message }),

@@ -23,13 +23,13 @@ export function assertSessionRestored(): void {
   }
 }
 
-async function getOrCreateUid(departuresWhenAsked: number): Promise<string> {
+async function getOrCreateUid(initialSignOutCount: number): Promise<string> {
   const { auth } = backend();
   // A guest session started before the stored one is restored would replace it.
   await auth.authStateReady();
   return changeSession(async () => {
     // Work begun for one person must not go on in the next one's name.
-    if (departuresStore.getState().count !== departuresWhenAsked) throw new Refusal({ reason: 'noSession' });
+    if (departuresStore.getState().count !== initialSignOutCount) throw new Refusal({ reason: 'noSession' });
     assertSessionRestored();
     return auth.currentUser?.uid ?? (await signInAnonymously(auth)).user.uid;
   });

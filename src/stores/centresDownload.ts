@@ -1,4 +1,4 @@
 import { create } from 'zustand';
 
-/** `receiving` is true between the pages of a download that is making progress. */
-export const centresDownloadStore = create<{ receiving: boolean }>(() => ({ receiving: false }));
+/** `isDownloading` is true between the pages of a download that is making progress. */
+export const centresDownloadStore = create<{ isDownloading: boolean }>(() => ({ isDownloading: false }));

@@ -8,11 +8,11 @@ interface Device {
   id: string | null;
   /** Null follows the device's own language. */
   language: Locale | null;
-  /** Consecutive launches at which Auth did not restore a user that the server confirmed to exist. */
-  failedRestoreCount: number;
+  /** Since when Auth has failed to restore a user that the server reports as active. */
+  restoreFailingSince: number | null;
 }
 
-export const deviceStore = keep<Device>('device', 1, { id: null, language: null, failedRestoreCount: 0 });
+export const deviceStore = keep<Device>('device', 1, { id: null, language: null, restoreFailingSince: null });
 
 /** A random id for this installation, made at its first use. */
 export function deviceId(): string {

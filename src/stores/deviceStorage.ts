@@ -11,7 +11,9 @@ const keysWithFailedRead = new Set<string>();
 async function getItem(key: string): Promise<string | null> {
   for (let attempt = 1; ; attempt += 1) {
     try {
-      return await AsyncStorage.getItem(key);
+      const value = await AsyncStorage.getItem(key);
+      keysWithFailedRead.delete(key);
+      return value;
     } catch (error) {
       if (attempt < MAX_READ_ATTEMPTS) continue;
       keysWithFailedRead.add(key);

@@ -12,7 +12,7 @@ export interface Parts extends MapParts {
   /** Scrolls the focused field, and what follows it, clear of the keyboard. */
   KeyboardScroll: ComponentType<ScrollViewProps & { ref?: Ref<ScrollView> }>;
   /** Shrinks by the height that the keyboard covers. `keyboardVerticalOffset` is its parent's y in the window. */
-  KeyboardRoom: ComponentType<ViewProps & { keyboardVerticalOffset?: number }>;
+  KeyboardAvoidingContainer: ComponentType<ViewProps & { keyboardVerticalOffset?: number }>;
   /** Hands an address to the system, and rejects when no app takes it. */
   openUrl: (url: string) => Promise<unknown>;
   /** Opens the share sheet. Its result tells nothing, since Android reports success at once. */

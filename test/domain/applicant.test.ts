@@ -116,7 +116,7 @@ test.each([
   ['city', ' с.  Верхние Упоры ', 'с. Верхние Упоры'],
   ['sponsorPartnerId', '№ 700 1234', '7001234'],
   ['sponsorPartnerId', 'ID: ru–17', 'RU-17'],
-  ['sponsorPartnerId', 'ID7001234', '7001234'],
+  ['sponsorPartnerId', 'no7001234', 'NO7001234'],
   ['sponsorPartnerId', 'No 7001234', '7001234'],
   ['sponsorPartnerId', 'не знаю', 'partnerIdInvalid'],
   ['sponsorPartnerId', '=1+1', 'partnerIdInvalid'],

@@ -5,7 +5,7 @@ import { checkInput } from '@/domain/checkInput';
 import { db } from '../../functions/src/common/firebase';
 import { makeAccount } from '../support/samples';
 
-// Notes each callable's definition on its way through, so that a new one is tested with no list to keep.
+// Attaches each callable's definition to it, so that new callables are tested automatically.
 jest.doMock('../../functions/src/common/callable', () => {
   const actual = jest.requireActual('../../functions/src/common/callable');
   return { ...actual, callable: (definition) => Object.assign(actual.callable(definition), { definition }) };
@@ -13,12 +13,12 @@ jest.doMock('../../functions/src/common/callable', () => {
 
 const { allIn, emptyDatabase, makeGuest, makeServer, verdictOf } = jest.requireActual('./support/server');
 const { call, functions } = makeServer();
-const definitions = Object.entries(functions).flatMap(([deployedAs, one]) =>
-  'definition' in one ? [{ ...(one.definition as object), deployedAs }] : [],
+const definitions = Object.entries(functions).flatMap(([deployedName, cloudFunction]) =>
+  'definition' in cloudFunction ? [{ ...(cloudFunction.definition as object), deployedName }] : [],
 );
 
-/** Each is right for some field and wrong for most. */
-const VALUES = [
+/** Each is valid for some fields and invalid for most. */
+const SAMPLE_VALUES = [
   ...[
     null,
     true,
@@ -64,28 +64,28 @@ const VALUES = [
   ],
 ];
 
-/** The values of each field that its own rule lets through. */
-function passingValues({ fields }) {
+/** For each field, an arbitrary of the sample values that its schema accepts. */
+function buildValidArbitraries({ fields }) {
   return Object.fromEntries(
     Object.entries(fields).map(([name, field]) => {
-      const passing = [...VALUES, ...(field.describe().oneOf ?? [])].filter((value) => {
+      const validValues = [...SAMPLE_VALUES, ...(field.describe().oneOf ?? [])].filter((value) => {
         try {
           return field.isValidSync(value);
         } catch {
           return false;
         }
       });
-      return [name, fc.constantFrom(...(passing.length > 0 ? passing : VALUES))];
+      return [name, fc.constantFrom(...(validValues.length > 0 ? validValues : SAMPLE_VALUES))];
     }),
   );
 }
 
-const sample = (inputs, keep, count) =>
-  fc.sample(inputs, { seed: 2027, numRuns: 400 }).filter(keep).slice(0, count);
+const sampleInputs = (inputs, predicate, count) =>
+  fc.sample(inputs, { seed: 2027, numRuns: 400 }).filter(predicate).slice(0, count);
 
-describe.each(definitions)('$name', ({ name, deployedAs, access, schema }) => {
+describe.each(definitions)('$name', ({ name, deployedName, access, schema }) => {
   const isWellFormed = (input) => !checkInput(schema, input).faults;
-  const fields = passingValues(schema);
+  const fields = buildValidArbitraries(schema);
   let agent;
 
   beforeAll(async () => {
@@ -94,15 +94,15 @@ describe.each(definitions)('$name', ({ name, deployedAs, access, schema }) => {
   });
 
   test('gives malformed or oversized input a named refusal, and stores nothing', async () => {
-    const spoiled = Object.keys(fields).flatMap((field) =>
-      sample(
-        fc.record({ ...fields, [field]: fc.oneof(fc.constantFrom(...VALUES), fc.jsonValue()) }),
+    const malformedInputs = Object.keys(fields).flatMap((field) =>
+      sampleInputs(
+        fc.record({ ...fields, [field]: fc.oneof(fc.constantFrom(...SAMPLE_VALUES), fc.jsonValue()) }),
         (input) => !isWellFormed(input),
         6,
       ),
     );
-    const inputs = [...spoiled, 'text', 7, [], { extra: 'x'.repeat(100_000) }];
-    const verdicts = await Promise.all(inputs.map((input) => verdictOf(call(deployedAs, agent, input))));
+    const inputs = [...malformedInputs, 'text', 7, [], { extra: 'x'.repeat(100_000) }];
+    const verdicts = await Promise.all(inputs.map((input) => verdictOf(call(deployedName, agent, input))));
 
     expect(
       verdicts.filter((verdict) => !/^(invalidInput|inputTooLarge|consent(Missing|Outdated))$/.test(verdict)),
@@ -111,22 +111,27 @@ describe.each(definitions)('$name', ({ name, deployedAs, access, schema }) => {
     expect(await allIn('users')).toMatchObject([{ id: agent.uid }]);
   });
 
-  test(`admits only: ${access}`, async () => {
-    const outsiders =
-      {
+  if (access !== 'anyone')
+    test(`admits only: ${access}`, async () => {
+      const unauthorizedCallers = {
         session: [{}],
         partner: [{}, makeGuest()],
         support: [{}, makeGuest(), { ...agent, role: 'partner' }],
-      }[access] ?? [];
-    const verdicts = await Promise.all(outsiders.map((outsider) => verdictOf(call(name, outsider, {}))));
-    expect([deployedAs, ...verdicts]).toEqual([
-      name,
-      ...outsiders.map(() => expect.stringMatching(/^(noSession|signInRequired|forbidden)$/)),
-    ]);
+      }[access];
+      const verdicts = await Promise.all(
+        unauthorizedCallers.map((caller) => verdictOf(call(name, caller, {}))),
+      );
+      expect(verdicts).toEqual(
+        unauthorizedCallers.map(() => expect.stringMatching(/^(noSession|signInRequired|forbidden)$/)),
+      );
+    });
+
+  test('is deployed under the name in its contract', () => {
+    expect(deployedName).toBe(name);
   });
 
-  test('answers odd but well-formed input with a result or a named refusal', async () => {
-    const inputs = sample(fc.record(fields), isWellFormed, 6);
+  test('returns a result or a named refusal for valid edge-case input', async () => {
+    const inputs = sampleInputs(fc.record(fields), isWellFormed, 6);
     expect(inputs).not.toEqual([]);
     for (const input of inputs)
       await expect(verdictOf(call(name, agent, { ...input, constructor: 1 }))).resolves.toMatch(/^\w+$/);

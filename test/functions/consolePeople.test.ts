@@ -91,6 +91,7 @@ test('previewErasure names the account and the applicants stored for a phone', a
   expect(await call('previewErasure', agent, { phone })).toEqual({
     accountName: 'Анна Северова',
     applicantNames: ['Северова Анна Петровна'],
+    guestCount: 1,
   });
 });
 
@@ -98,5 +99,6 @@ test('previewErasure is empty for an unknown phone', async () => {
   expect(await call('previewErasure', agent, { phone: '+79120000000' })).toEqual({
     accountName: null,
     applicantNames: [],
+    guestCount: 0,
   });
 });

@@ -160,9 +160,16 @@ describe('deletion', () => {
     const guest = await makeAuthGuest();
     const phone = freshPhone();
     const personalValues = await leaveTraces(guest, await makeAgent(), phone);
-    await erasePhone(sampleSettings.team, phone);
+    await call('eraseByPhone', await makeAgent(), { phone });
     expect(await tracesOf(guest.uid, ...personalValues)).toEqual([]);
     expect(await inAuth(guest.uid)).toBe(false);
+  });
+
+  test('of an account keeps a guest who submitted that account’s phone', async () => {
+    const [guest, account] = [await makeAuthGuest(), await makeAccount()];
+    await call('submitRequest', guest, requestInput({ phone: account.phone }));
+    await call('deleteAccount', account, CONFIRMED);
+    expect(await inAuth(guest.uid)).toBe(true);
   });
 
   test('by phone keeps a guest who also submitted a different phone', async () => {
@@ -170,7 +177,7 @@ describe('deletion', () => {
     const [ownRequest, relativeRequest] = [requestInput(), requestInput()];
     await call('submitRequest', guest, ownRequest);
     await call('submitRequest', guest, relativeRequest);
-    await erasePhone(sampleSettings.team, relativeRequest.phone);
+    await call('eraseByPhone', await makeAgent(), { phone: relativeRequest.phone });
     expect(await allIn('registrationRequests')).toMatchObject([{ id: ownRequest.key }]);
   });
 

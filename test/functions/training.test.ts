@@ -57,7 +57,7 @@ describe('news', () => {
     ]);
   });
 
-  test('a deleted post comes back by no retry or edit', async () => {
+  test('the id of a deleted post cannot be published or edited again', async () => {
     await publish('one');
     await call('deletePost', agent, { id: 'one' });
     await call('deletePost', agent, { id: 'one' });

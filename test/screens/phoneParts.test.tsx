@@ -30,7 +30,7 @@ test('clearCookies clears every native cookie store', async () => {
   expect(CookieManager.clearAllStores).toHaveBeenCalledTimes(1);
 });
 
-test('KeyboardRoom pads for the keyboard, because edge-to-edge Android does not resize the window', () => {
-  render(<phoneParts.KeyboardRoom testID="room" keyboardVerticalOffset={40} />);
+test('KeyboardAvoidingContainer pads for the keyboard, because edge-to-edge Android does not resize the window', () => {
+  render(<phoneParts.KeyboardAvoidingContainer testID="room" keyboardVerticalOffset={40} />);
   expect(screen.getByTestId('room').props).toMatchObject({ behavior: 'padding', keyboardVerticalOffset: 40 });
 });

@@ -2,11 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { deleteApp, getApps } from 'firebase/app';
 
+import { Refusal } from '@/domain/refusals';
+import { DAY } from '@/domain/time';
 import { connectFromPhone } from '@/phone/firebase';
 import { followSession } from '@/services/accounts/followSession';
 import { signOut } from '@/services/accounts/leave';
 import { backend, provideBackend } from '@/services/backend';
 import { call } from '@/services/call';
+import { deliver } from '@/services/chat/deliver';
 import { ensureSession } from '@/services/session';
 import { deviceStore } from '@/stores/device';
 import { sessionStore } from '@/stores/session';
@@ -88,6 +91,19 @@ test('a session that a 503 blocked is not replaced by a new guest', async () => 
   await expect(ensureSession()).rejects.toMatchObject({ details: { reason: 'sessionNotRestored' } });
 });
 
+test('a message queued during a 503 fails as an outage, so the outbox retries it', async () => {
+  await launchDuringAuthOutage();
+  const message = {
+    clientId: 'id',
+    address: 'support',
+    text: 'Hello',
+    queuedAt: 0,
+    state: 'queued',
+    refusal: null,
+  } as const;
+  await expect(deliver(message, () => true)).rejects.not.toBeInstanceOf(Refusal);
+});
+
 test('a session ends when the server reports its user as deleted', async () => {
   setAuthResponse(400, { error: { message: 'USER_NOT_FOUND' } });
   jest.mocked(call).mockResolvedValue({ isActive: false });
@@ -95,10 +111,10 @@ test('a session ends when the server reports its user as deleted', async () => {
   await waitFor(() => expect(sessionStore.getState().uid).toBeNull());
 });
 
-test('a session with revoked credentials ends at the third failed launch', async () => {
+test('a session with revoked credentials ends after a day of failed launches', async () => {
   setAuthResponse(400, { error: { message: 'TOKEN_EXPIRED' } });
   jest.mocked(call).mockResolvedValue({ isActive: true });
-  deviceStore.setState({ failedRestoreCount: 2 });
+  deviceStore.setState({ restoreFailingSince: Date.now() - DAY });
   await launchApp();
   await waitFor(() => expect(sessionStore.getState().uid).toBeNull());
 });

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { CLEAR_STORAGE_HTML } from '@/domain/web/clearStorageHtml';
 import { resetPersonalStores } from '@/stores';
@@ -25,9 +25,9 @@ describe.each(['ios', 'android'] as const)('the first web sheet after a sign-out
     expect(getSource().uri).toBe(START);
   });
 
-  test('loads the site after a timeout if a cleaner never reports', async () => {
-    await reportCleared();
-    await act(async () => jest.advanceTimersByTime(5000));
-    expect(getSource().uri).toBe(START);
+  test('offers Retry and does not load the site if a cleaner never reports', async () => {
+    await act(async () => jest.advanceTimersByTime(20_000));
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(getSource().html).toBe(CLEAR_STORAGE_HTML);
   });
 });

@@ -33,10 +33,10 @@ export function tour(section: string, walk: (tour: Tour) => Promise<void>) {
             const axe = new AxeBuilder({ page })
               .setLegacyMode()
               .options({ iframes: false, resultTypes: ['violations'] });
-            const serious = (await axe.analyze()).violations
+            const seriousViolations = (await axe.analyze()).violations
               .filter(({ impact }) => impact === 'serious' || impact === 'critical')
               .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
-            expect.soft(serious, name).toEqual([]);
+            expect.soft(seriousViolations, name).toEqual([]);
           },
         }));
     }

@@ -6,7 +6,7 @@ import { textsIn } from '@/i18n/texts';
 
 import { APP_URL, PORTS } from '../../dev/settings';
 import { missingIndex } from './indexes';
-import { storageSignedInAs } from './signedIn';
+import { createSignedInStorageState } from './signedIn';
 
 export interface PhoneOptions {
   /** Starts signed in to this account. */
@@ -41,7 +41,7 @@ async function startPhone(browser: Browser, faults: Set<string>, options: PhoneO
     // A page that `setOffline` served does not count as local, and would have to ask to reach the emulators.
     permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
     proxy: options.proxyUrl ? { server: options.proxyUrl } : undefined,
-    storageState: account && (await storageSignedInAs(account.uid)),
+    storageState: account && (await createSignedInStorageState(account.uid)),
   });
   const address = `2001:db8::${randomInt(0xffff).toString(16)}:${randomInt(0xffff).toString(16)}`;
   await context.route(

@@ -14,7 +14,7 @@ export async function fetchAuthTokens(uid: string): Promise<{ idToken: string; r
 }
 
 /** A browser's storage as a sign-in leaves it, for the tests that are not about signing in. */
-export async function storageSignedInAs(uid: string) {
+export async function createSignedInStorageState(uid: string) {
   const { idToken: accessToken, refreshToken } = await fetchAuthTokens(uid);
   const stsTokenManager = { accessToken, refreshToken, expirationTime: Date.now() + 3_600_000 };
   const values = {

@@ -1,7 +1,7 @@
 import type { FeatureCollection, MultiPolygon } from 'geojson';
 import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
 
-import { cityIndex } from '@/domain/cities/cities';
+import { getCityIndex } from '@/domain/cities/cities';
 import type { Locale } from '@/domain/locale';
 import { CLUSTER, toMarkers, toPosition } from '@/domain/map/markers';
 
@@ -12,7 +12,7 @@ const PIXELS_A_KM = 512 / 40_075;
 function towns(): FeatureCollection {
   return {
     type: 'FeatureCollection',
-    features: cityIndex().map(({ item }) => ({
+    features: getCityIndex().map(({ item }) => ({
       type: 'Feature',
       geometry: { type: 'Point', coordinates: toPosition(item) },
       properties: {

@@ -3,6 +3,7 @@ import { eraseByPhoneSchema } from '@/domain/console/contracts';
 import { findUid } from '../accounts/authUsers';
 import { type Callable, callable } from '../common/callable';
 import { db } from '../common/firebase';
+import { findGuestUids } from '../privacy/findGuestUids';
 import { findPerson } from './findPerson';
 
 export const previewErasure = (): Callable<'previewErasure'> =>
@@ -14,6 +15,10 @@ export const previewErasure = (): Callable<'previewErasure'> =>
       const account = await findPerson(await findUid(phone));
       const requests = await db().collection('registrationRequests').where('phone', '==', phone).get();
       const applicantNames = new Set<string>(requests.docs.map((request) => request.get('applicantName')));
-      return { accountName: account?.fullName ?? null, applicantNames: [...applicantNames] };
+      return {
+        accountName: account?.fullName ?? null,
+        applicantNames: [...applicantNames],
+        guestCount: (await findGuestUids(phone)).length,
+      };
     },
   });

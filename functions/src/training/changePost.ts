@@ -44,7 +44,7 @@ export async function changePost(team: Team, { id, agentUid, action, fields }: P
     // Reading the feed makes changes to different posts take turns.
     const [, stored, recorded] = await transaction.getAll(feed, target, record);
     const before = stored?.data();
-    // The record outlives the post, so a late retry does not bring back a deleted one.
+    // The record outlives the post, so a delayed duplicate request cannot recreate a deleted post.
     if (action === 'published' && !before && recorded?.exists) return 'idempotencyKeyConflict';
     if (action === 'published' && before) return null;
     if (action !== 'published' && !before) return action === 'edited' ? 'notFound' : null;

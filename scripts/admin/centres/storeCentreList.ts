@@ -12,7 +12,7 @@ const CENTRES_A_BATCH = 250;
 
 type LoadedCentre = StoredCentre & { snapshot: QueryDocumentSnapshot };
 
-async function storedCentres(): Promise<LoadedCentre[]> {
+async function loadStoredCentres(): Promise<LoadedCentre[]> {
   // Centres first: a change by support between the two reads then shows in the sources.
   const centres = await db().collection('centres').get();
   const sources = await db().collection('centreSources').get();
@@ -41,7 +41,7 @@ export async function storeCentreList(
   list: ListedCentre[],
   progress?: Progress,
 ): Promise<Plan<StoredCentre>> {
-  const plan = planImport(list, await storedCentres());
+  const plan = planImport(list, await loadStoredCentres());
   await storeIdChanges(plan.idChanges);
   const writes = plan.steps.filter(({ outcome }) => outcome === 'added' || outcome === 'updated');
   for (let start = 0; start < writes.length; start += CENTRES_A_BATCH) {

@@ -28,7 +28,7 @@ export function PickerScreen({
   ...picker
 }: PickerScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { KeyboardRoom } = useParts();
+  const { KeyboardAvoidingContainer } = useParts();
   const picked = picker.picked.length;
   const room = MAX_MEMBERS - present;
   const tally =
@@ -37,7 +37,7 @@ export function PickerScreen({
       : t('businessChats.picker.picked', { picked });
   return (
     <Screen title={title} layout="bare">
-      <KeyboardRoom style={styles.room}>
+      <KeyboardAvoidingContainer style={styles.room}>
         <MemberPicker {...picker} />
         <View style={styles.footer}>
           {failure}
@@ -51,7 +51,7 @@ export function PickerScreen({
           </Copy>
           <Button {...action} disabled={picked === 0 || picked > room} />
         </View>
-      </KeyboardRoom>
+      </KeyboardAvoidingContainer>
     </Screen>
   );
 }

@@ -47,13 +47,13 @@ export function ChatView(props: ChatViewProps): ReactElement {
   const { address, history, lines } = conversation;
   const { t } = useTranslation();
   const online = useOnline();
-  const { KeyboardRoom } = useParts();
+  const { KeyboardAvoidingContainer } = useParts();
   const [selectedId, select] = useState<string | null>(null);
   const selected = lines.find(({ id }) => id === selectedId);
   const close = (): void => select(null);
 
   return (
-    <KeyboardRoom style={styles.room}>
+    <KeyboardAvoidingContainer style={styles.room}>
       {lines.length > 0 ? (
         <MessageList
           lines={lines}
@@ -94,7 +94,7 @@ export function ChatView(props: ChatViewProps): ReactElement {
           {renderActions?.(selected, close)}
         </MessageSheet>
       )}
-    </KeyboardRoom>
+    </KeyboardAvoidingContainer>
   );
 }
 

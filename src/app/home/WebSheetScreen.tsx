@@ -20,7 +20,7 @@ import type { ScreenProps } from '../routes';
 export function WebSheetScreen({ navigation, route }: ScreenProps<'WebSheet'>): ReactElement {
   const { t } = useTranslation();
   const { url: start, title, resume = false } = route.params;
-  const { PageView, SiteStorageCleaner, KeyboardRoom } = useParts();
+  const { PageView, SiteStorageCleaner, KeyboardAvoidingContainer } = useParts();
   const staleOrigin = useStaleOrigin();
   const sheetTop = useSafeAreaInsets().top + space.lg;
   const { open, share } = useHandOff();
@@ -33,7 +33,7 @@ export function WebSheetScreen({ navigation, route }: ScreenProps<'WebSheet'>): 
     <>
       <View aria-hidden={fault !== null} style={styles.fill}>
         {staleOrigin ? (
-          <SiteStorageCleaner key={staleOrigin.origin} {...staleOrigin} />
+          <SiteStorageCleaner key={`${viewKey} ${staleOrigin.origin}`} {...staleOrigin} />
         ) : (
           <PageView key={viewKey} title={title} {...view} />
         )}
@@ -60,9 +60,9 @@ export function WebSheetScreen({ navigation, route }: ScreenProps<'WebSheet'>): 
       >
         {/* WKWebView avoids the keyboard by itself. */}
         {Platform.OS === 'android' ? (
-          <KeyboardRoom keyboardVerticalOffset={sheetTop} style={styles.fill}>
+          <KeyboardAvoidingContainer keyboardVerticalOffset={sheetTop} style={styles.fill}>
             {page}
-          </KeyboardRoom>
+          </KeyboardAvoidingContainer>
         ) : (
           <View style={styles.fill}>{page}</View>
         )}

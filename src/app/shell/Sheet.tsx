@@ -11,7 +11,7 @@ import { ScreenScroll } from './FormFailure';
 
 /** A sheet over the current screen, open for as long as it is rendered. */
 export function Sheet(panel: SheetPanelProps): ReactElement {
-  const { KeyboardRoom } = useParts();
+  const { KeyboardAvoidingContainer } = useParts();
   // A deep link can push a screen while the sheet is open, and a Modal would cover it.
   const isFocused = useIsFocused();
   return (
@@ -24,11 +24,11 @@ export function Sheet(panel: SheetPanelProps): ReactElement {
       onRequestClose={panel.onClose}
     >
       <QuestionProvider>
-        <KeyboardRoom style={styles.room}>
+        <KeyboardAvoidingContainer style={styles.room}>
           <ScreenScroll value={null}>
             <SheetPanel {...panel} />
           </ScreenScroll>
-        </KeyboardRoom>
+        </KeyboardAvoidingContainer>
       </QuestionProvider>
       <Toasts />
     </Modal>

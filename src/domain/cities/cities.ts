@@ -2,11 +2,11 @@ import type { Locale } from '../locale';
 import { searchNames } from '../nameSearch';
 import { foldForSearch } from '../text';
 import { containsPhrase, isTownMarker, splitAddressWords } from './addressWords';
-import { type City, cityIndex } from './cityIndex';
+import { type City, getCityIndex } from './cityIndex';
 import { resolveNamesakes } from './namesakes';
 import { searchByWords } from './searchByWords';
 
-export { type City, cityIndex };
+export { type City, getCityIndex };
 
 const TOWN_PREFIX = /^\s*(г|гор|город)(\.\s*|\s+)/i;
 const TOWN_SUFFIX = /[\s,]+(г\.|город)\s*$/i;
@@ -16,7 +16,7 @@ const removeTownMarker = (typed: string): string => typed.replace(TOWN_PREFIX, '
 /** The best matches for a town's name as people type it, in one country or in all. For no name, the largest towns. */
 export function searchCities(typed: string, limit: number, country?: string): City[] {
   const isInCountry = (city: City): boolean => !country || city.country === country;
-  const towns = cityIndex().filter(({ item }) => isInCountry(item));
+  const towns = getCityIndex().filter(({ item }) => isInCountry(item));
   if (!typed.trim()) return towns.slice(0, limit).map(({ item }) => item);
 
   const query = removeTownMarker(typed);
@@ -33,7 +33,7 @@ export function searchCities(typed: string, limit: number, country?: string): Ci
 export function findUnambiguousCity(typed: string, results: City[]): City | undefined {
   if (results.length === 1) return results[0];
   const query = foldForSearch(removeTownMarker(typed));
-  const matches = cityIndex().filter(
+  const matches = getCityIndex().filter(
     ({ item, names }) => results.includes(item) && names.some((name) => containsPhrase(name, query)),
   );
   return matches.length === 1 ? matches[0]?.item : undefined;

@@ -27,7 +27,7 @@ type Row = [
 let index: Named<City>[] | undefined;
 
 /** Towns from GeoNames (CC BY 4.0), largest first, built on first use. */
-export function cityIndex(): Named<City>[] {
+export function getCityIndex(): Named<City>[] {
   index ??= (rows as Row[]).map(([ru, en, country, lat, lng, population, aliases, regionRu, regionEn]) => {
     const region = regionRu && regionEn ? { ru: regionRu, en: regionEn } : null;
     const city = { name: { ru, en }, region, country, lat, lng, population };

@@ -1,5 +1,5 @@
 import type { Named } from '../nameSearch';
-import { type City, cityIndex } from './cityIndex';
+import { type City, getCityIndex } from './cityIndex';
 
 interface TownName {
   town: Named<City>;
@@ -12,7 +12,7 @@ let namesByWord: Map<string, TownName[]> | undefined;
 
 function buildNamesByWord(): Map<string, TownName[]> {
   const index = new Map<string, TownName[]>();
-  for (const town of cityIndex()) {
+  for (const town of getCityIndex()) {
     for (const name of town.names) {
       const nameWords = name.split(' ');
       for (const word of nameWords) index.set(word, [...(index.get(word) ?? []), { town, nameWords }]);

@@ -38,6 +38,8 @@ export interface ErasurePreview {
   accountName: string | null;
   /** The distinct names on the phone's requests. */
   applicantNames: string[];
+  /** The guest sessions whose requests all have this phone. */
+  guestCount: number;
 }
 
 export interface DeliveryReport {

@@ -1,4 +1,4 @@
-import { type City, cityIndex } from '../cities/cityIndex';
+import { type City, getCityIndex } from '../cities/cityIndex';
 import { resolveNamesakes } from '../cities/namesakes';
 import { distanceKm, type Point } from './point';
 import { nearestTo } from './ranking';
@@ -13,7 +13,7 @@ export function townIn(address: string): City | null {
 
 export function findNearestTown(point: Point): City | undefined {
   return nearestTo(
-    cityIndex().map(({ item }) => item),
+    getCityIndex().map(({ item }) => item),
     point,
   );
 }
@@ -26,7 +26,7 @@ export function countryAt(point: Point): string {
 /** Whether `point` may be in `country`, judging by the listed towns. */
 export function isNearCountry(point: Point, country: string): boolean {
   return (
-    cityIndex().some(
+    getCityIndex().some(
       ({ item }) => item.country === country && distanceKm(item, point) <= COUNTRY_MARGIN_KM,
     ) || countryAt(point) === country
   );

@@ -11,11 +11,12 @@ import { call } from '@/services/call';
 import { type Form, useForm } from '../useForm';
 import { recountWaiting } from './useWaiting';
 
-function describePreview({ accountName, applicantNames }: ErasurePreview, t: TFunction): string {
+function describePreview({ accountName, applicantNames, guestCount }: ErasurePreview, t: TFunction): string {
   const lines: string[] = [];
   if (accountName) lines.push(t('console.erase.question.account', { name: accountName }));
   if (applicantNames.length > 0)
     lines.push(t('console.erase.question.requests', { names: applicantNames.join(', ') }));
+  if (guestCount > 0) lines.push(t('console.erase.question.guests', { guestCount }));
   if (lines.length === 0) lines.push(t('console.erase.question.noMatch'));
   return `${lines.join('\n')}\n\n${t('console.erase.question.text')}`;
 }

@@ -21,14 +21,14 @@ export interface Centres extends Live<Centre[]> {
 export function useCentres(): Centres {
   useEffect(() => void openCentres(), []);
   const { centres, checkedAt, opened } = centresStore();
-  const receiving = centresDownloadStore((state) => state.receiving);
+  const isDownloading = centresDownloadStore((state) => state.isDownloading);
   const { online, chances } = networkStore();
   // A listener that lived through days in the background is no proof that the list is current.
   const sync = useLive(['centres', chances], opened ? followCentres : null);
   const fresh = useSyncExternalStore(onReconnect, () => isFresh(checkedAt, Date.now()));
 
   // `useLive` times out on the whole download, even while its pages are arriving.
-  const syncStatus = receiving && sync.status === 'offline' ? 'loading' : sync.status;
+  const syncStatus = isDownloading && sync.status === 'offline' ? 'loading' : sync.status;
   const status = online || syncStatus === 'error' ? syncStatus : 'offline';
   const unreachable = status === 'offline' || status === 'error';
   return {

@@ -30,7 +30,7 @@ export const consent = {
     },
     what: {
       title: 'Which data',
-      body: 'What you enter: your name, phone, email, country, city, partner or sponsor ID, the offices you suggest, your messages and what you say in a call. Also a random identifier of this installation, your language and the time of each consent. Your location is never sent to the team.',
+      body: 'What you enter: your name, phone, email, country, city, partner or sponsor ID, the offices you suggest, your messages and what you say in a call. Also a random identifier of this installation, your language and the time of each consent. Your location is not sent to the team, unless you use it as the pin of an office.',
     },
     why: {
       title: 'Why',

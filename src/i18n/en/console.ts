@@ -126,6 +126,7 @@ export const supportConsole = {
       title: 'Erase all data for {{phone}}?',
       account: 'Account: {{name}}',
       requests: 'Requests: {{names}}',
+      guests: 'Guests who sent them, with their support chats: {{guestCount}}',
       noMatch: 'There is no account or request with this number. Check it for a typo.',
       text: 'Everything linked to this number will be removed for good.',
       action: 'Erase for good',

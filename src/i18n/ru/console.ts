@@ -135,6 +135,7 @@ export const supportConsole: Translated<typeof english.supportConsole> = {
       title: 'Удалить данные по номеру {{phone}}?',
       account: 'Аккаунт: {{name}}',
       requests: 'Заявки: {{names}}',
+      guests: 'Отправившие их гости и их чаты с поддержкой: {{guestCount}}',
       noMatch: 'С этим номером нет ни аккаунта, ни заявок. Проверьте, нет ли опечатки.',
       text: 'Всё, что связано с этим телефоном, будет удалено безвозвратно.',
       action: 'Удалить навсегда',

@@ -46,7 +46,7 @@ export function followSession({ onAccountEnded, onRestoreFailed }: SessionHandle
     }
     if (uid && user && uid !== authUser.uid) return onAccountEnded(uid);
     sessionStore.setState({ uid: authUser.uid });
-    deviceStore.setState({ failedRestoreCount: 0 });
+    deviceStore.setState({ restoreFailingSince: null });
     if (!authUser.isAnonymous)
       unsubscribeProfile = followProfile(authUser, () => onAccountEnded(authUser.uid));
   });

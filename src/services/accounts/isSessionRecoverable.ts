@@ -1,10 +1,11 @@
+import { DAY } from '@/domain/time';
 import { hasStoredAuthUser } from '@/stores/authStorage';
 import { deviceStore } from '@/stores/device';
 
 import { call } from '../call';
 
-/** Reached only when the stored credentials are corrupt or revoked. */
-const MAX_FAILED_RESTORES = 3;
+/** Longer than an outage. After it, the stored credentials are assumed to be corrupt or revoked. */
+const RESTORE_TIMEOUT_MS = DAY;
 
 /** Whether a later launch can restore the session of `uid`, which Firebase Auth did not restore at this one. */
 export async function isSessionRecoverable(uid: string): Promise<boolean> {
@@ -16,7 +17,7 @@ export async function isSessionRecoverable(uid: string): Promise<boolean> {
     // A storage or server outage does not show that the session has ended.
     return true;
   }
-  const failedRestoreCount = deviceStore.getState().failedRestoreCount + 1;
-  deviceStore.setState({ failedRestoreCount });
-  return failedRestoreCount < MAX_FAILED_RESTORES;
+  const restoreFailingSince = deviceStore.getState().restoreFailingSince ?? Date.now();
+  deviceStore.setState({ restoreFailingSince });
+  return Date.now() - restoreFailingSince < RESTORE_TIMEOUT_MS;
 }

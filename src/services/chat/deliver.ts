@@ -14,17 +14,21 @@ import { documentAt, writeNow } from '../documents';
 import { ensureSession } from '../session';
 import { announceDelivery } from './openChats';
 
-function insistOn(wanted: () => boolean): void {
-  if (!wanted()) throw new Error('The message is no longer waiting to be sent');
+function assertStillQueued(isStillQueued: () => boolean): void {
+  if (!isStillQueued()) throw new Error('The message is no longer waiting to be sent');
 }
 
-function storeOnce({ clientId, address, text }: Outgoing, uid: string, wanted: () => boolean): Promise<void> {
+function storeOnce(
+  { clientId, address, text }: Outgoing,
+  uid: string,
+  isStillQueued: () => boolean,
+): Promise<void> {
   const chatId = chatIdAt(address, uid);
-  const place = documentAt(`${messagesPath(chatId)}/${clientId}`);
+  const messageRef = documentAt(`${messagesPath(chatId)}/${clientId}`);
   return writeNow(async (transaction) => {
-    if ((await transaction.get(place)).exists()) return;
-    insistOn(wanted);
-    transaction.set(place, {
+    if ((await transaction.get(messageRef)).exists()) return;
+    assertStillQueued(isStillQueued);
+    transaction.set(messageRef, {
       senderId: uid,
       fromSupport: askerIn(chatId, uid) !== null,
       text,
@@ -45,23 +49,26 @@ async function openThread(): Promise<void> {
   }
 }
 
-async function sendAs(uid: string, message: Outgoing, wanted: () => boolean): Promise<void> {
+async function sendAs(uid: string, message: Outgoing, isStillQueued: () => boolean): Promise<void> {
   const toSupport = message.address === OWN_THREAD;
   if (toSupport) await sendLoggedConsents();
   try {
-    await storeOnce(message, uid, wanted);
+    await storeOnce(message, uid, isStillQueued);
   } catch (error) {
     // The rules also say no when the thread is not open yet, and when an earlier try has landed this instant.
     if (reasonOf(error) !== 'forbidden') throw error;
-    insistOn(wanted);
+    assertStillQueued(isStillQueued);
     if (toSupport) await openThread();
-    await storeOnce(message, uid, wanted);
+    await storeOnce(message, uid, isStillQueued);
   }
 }
 
-export const deliver: Deliver = async (message, wanted) => {
-  const uid = await ensureSession();
-  await sendAs(uid, message, wanted).catch((error: unknown) => {
+export const deliver: Deliver = async (message, isStillQueued) => {
+  const uid = await ensureSession().catch((error: unknown) => {
+    // Rethrown as an outage, so that the message stays queued for the next launch.
+    throw reasonOf(error) === 'sessionNotRestored' ? new Error('The Auth session is not restored') : error;
+  });
+  await sendAs(uid, message, isStillQueued).catch((error: unknown) => {
     // A refusal to the guest does not bind the account that they have just signed in to.
     throw backend().auth.currentUser?.uid === uid ? error : new Error('The session changed on the way');
   });

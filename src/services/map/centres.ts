@@ -22,7 +22,7 @@ import { asRefusal, collectionAt, entityOf } from '../documents';
 /** The first page is small, so that on a slow connection it arrives before the server counts as unreachable. */
 const FIRST_PAGE_SIZE = 200;
 const PAGE_SIZE = 1000;
-const PAGE_TIMEOUT = 60 * SECOND;
+const PAGE_TIMEOUT_MS = 60 * SECOND;
 
 function queryChanges(cursor: Cursor | null, pageSize: number): Query {
   return query(
@@ -42,10 +42,10 @@ function cursorAt(change: QueryDocumentSnapshot): Cursor {
 /** Keeps the opened list up to date by reading only what changed, and reports each time that it has caught up. */
 export const followCentres: Watch<true> = (onCaughtUp, onError) => {
   let pageTimer: ReturnType<typeof setTimeout> | undefined;
-  const setReceiving = (receiving: boolean): void => {
+  const setDownloading = (isDownloading: boolean): void => {
     clearTimeout(pageTimer);
-    if (receiving) pageTimer = setTimeout(() => setReceiving(false), PAGE_TIMEOUT);
-    centresDownloadStore.setState({ receiving });
+    if (isDownloading) pageTimer = setTimeout(() => setDownloading(false), PAGE_TIMEOUT_MS);
+    centresDownloadStore.setState({ isDownloading });
   };
 
   const subscribeToPage = (cursor: Cursor | null, pageSize: number): (() => void) =>
@@ -59,19 +59,19 @@ export const followCentres: Watch<true> = (onCaughtUp, onError) => {
         const nextCursor = last ? cursorAt(last) : cursor;
         const complete = docs.length < pageSize;
         void applyChanges(docs.map(entityOf<CentreEntry>), nextCursor, complete);
-        setReceiving(!complete);
+        setDownloading(!complete);
         if (complete) return onCaughtUp(true);
         unsubscribe();
         unsubscribe = subscribeToPage(nextCursor, PAGE_SIZE);
       },
       (error) => {
-        setReceiving(false);
+        setDownloading(false);
         onError(asRefusal(error));
       },
     );
   let unsubscribe = subscribeToPage(centresStore.getState().cursor, FIRST_PAGE_SIZE);
   return () => {
-    setReceiving(false);
+    setDownloading(false);
     unsubscribe();
   };
 };

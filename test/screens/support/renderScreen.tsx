@@ -35,7 +35,7 @@ export function renderScreen(Tested, { params, parts: given, routes = [] }: Opti
   const navigation = createNavigationContainerRef();
   const parts = {
     KeyboardScroll: ScrollView,
-    KeyboardRoom: View,
+    KeyboardAvoidingContainer: View,
     openUrl: jest.fn(async () => {}),
     share: jest.fn(async () => {}),
     clearCookies: jest.fn(async () => {}),
