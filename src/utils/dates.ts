@@ -1,24 +1,19 @@
+import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
-import { lightFormat } from 'date-fns/lightFormat';
+import { enGB } from 'date-fns/locale/en-GB';
+import { ru } from 'date-fns/locale/ru';
 
 import type { Locale } from '@/domain/locale';
 import { textsIn } from '@/i18n/texts';
 
-const DAY_AND_MONTH = { day: 'numeric', month: 'long' } as const;
-const formats = new Map<string, Intl.DateTimeFormat>();
+// Not Intl.DateTimeFormat: its first use loads ICU data, which delays the first list that shows a date.
+const DATE_LOCALES = { en: enGB, ru };
 
 /** "6 February", with the year when it is not this one. */
 export function formatDate(instant: number, locale: Locale): string {
-  const year = isThisYear(instant) ? undefined : 'numeric';
-  const key = `${locale} ${year}`;
-  // Making a format costs far more than using one, and lists use many.
-  const format =
-    formats.get(key) ??
-    new Intl.DateTimeFormat(locale === 'en' ? 'en-GB' : locale, { ...DAY_AND_MONTH, year });
-  formats.set(key, format);
-  return format.format(instant);
+  return format(instant, isThisYear(instant) ? 'd MMMM' : 'd MMMM y', { locale: DATE_LOCALES[locale] });
 }
 
 /** "Today", "Yesterday" or the date. */
@@ -28,7 +23,7 @@ export function formatDay(instant: number, locale: Locale): string {
 }
 
 export function formatTime(instant: number): string {
-  return lightFormat(instant, 'HH:mm');
+  return format(instant, 'HH:mm');
 }
 
 /** "Today, 14:20" */

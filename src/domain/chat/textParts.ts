@@ -6,12 +6,15 @@ interface TextPart {
   url: string | null;
 }
 
+const MAY_CONTAIN_ADDRESS = /\S\.\S|:\/\//;
 const OPENABLE = /^(https?|mailto):/i;
 /** linkifyjs would take these for part of the address that they follow. */
 const TYPOGRAPHY = /[«»„“”…]/g;
 
 /** Cuts a message at its web and mail addresses. Joined again, the parts are the message. */
 export function textParts(text: string): TextPart[] {
+  // The first `find` call builds a large state machine, which a message without an address does not need.
+  if (text && !MAY_CONTAIN_ADDRESS.test(text)) return [{ text, url: null }];
   const parts: TextPart[] = [];
   let position = 0;
   for (const { start, end, href } of find(text.replace(TYPOGRAPHY, ' '), { defaultProtocol: 'https' })) {
