@@ -3,7 +3,6 @@ import type { RegistrationRequest } from '@/domain/requests/request';
 
 import { findUid } from '../../functions/src/accounts/authUsers';
 import { db, entityOf } from '../../functions/src/common/firebase';
-import { findUser } from '../../functions/src/console/findPerson';
 import { findGuestUids } from '../../functions/src/privacy/findGuestUids';
 
 async function findAll<Entity>(collection: string, field: string, value: string): Promise<Entity[]> {
