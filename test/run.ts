@@ -1,47 +1,58 @@
 import { startBackend } from '../dev/launcher/backend';
-import { serveBuiltPreview } from '../dev/launcher/builtPreview';
+import { exportWebBuild, serveWebBuild } from '../dev/launcher/builtPreview';
 import { checkPrerequisites, findChromium } from '../dev/launcher/prerequisites';
 import { main, run } from '../dev/launcher/processes';
 import { seedOnce } from '../dev/seed/seedOnce';
+import { PORTS } from '../dev/settings';
 
-function once(start: () => Promise<void>) {
-  let started: Promise<void> | undefined;
-  return () => (started ??= start());
+function memoize<Result>(task: () => Promise<Result>) {
+  let result: Promise<Result> | undefined;
+  return () => (result ??= task());
 }
 
-const emulators = once(async () => {
+const startEmulators = memoize(async () => {
   await checkPrerequisites();
   await startBackend();
 });
 
-const preview = once(async () => {
+const buildPreview = memoize(() => exportWebBuild('dev'));
+
+const startPreview = memoize(async () => {
   findChromium();
-  await emulators();
-  await Promise.all([seedOnce(), serveBuiltPreview()]);
+  await startEmulators();
+  await seedOnce();
+  await serveWebBuild(await buildPreview(), PORTS.app);
 });
 
-const jest = (project: string) => run('jest', ['--selectProjects', project, '--maxWorkers', '2']);
-const playwright = (project: string) => run('playwright', ['test', '--project', project]);
+const runJest = (project: string) => run('jest', ['--selectProjects', project, '--maxWorkers', '2']);
+const runPlaywright = (project: string) => run('playwright', ['test', '--project', project]);
 
-const CHECKS = {
+const DEFAULT_STAGES = {
   lint: () => run('npm', ['run', 'lint']),
   types: () => run('npm', ['run', 'typecheck']),
-  domain: () => jest('domain'),
-  screens: () => jest('screens'),
-  rules: () => emulators().then(() => jest('rules')),
-  functions: () => emulators().then(() => jest('functions')),
-  acceptance: () => preview().then(() => playwright('acceptance')),
+  domain: () => runJest('domain'),
+  screens: () => runJest('screens'),
+  rules: () => startEmulators().then(() => runJest('rules')),
+  functions: () => startEmulators().then(() => runJest('functions')),
+  acceptance: () => startPreview().then(() => runPlaywright('acceptance')),
 };
-const STAGES = { ...CHECKS, screenshots: () => preview().then(() => playwright('screenshots')) };
+const STAGES = {
+  ...DEFAULT_STAGES,
+  screenshots: () => startPreview().then(() => runPlaywright('screenshots')),
+};
 
 main(async () => {
-  const asked = process.argv.slice(2);
-  const unknown = asked.find((name) => !Object.hasOwn(STAGES, name));
-  if (unknown)
-    throw new Error(`There is no stage "${unknown}". Choose from: ${Object.keys(STAGES).join(', ')}.`);
-  for (const name of asked.length > 0 ? asked : Object.keys(CHECKS)) {
-    const start = Date.now();
+  const stageNames = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(DEFAULT_STAGES);
+  const unknownName = stageNames.find((name) => !Object.hasOwn(STAGES, name));
+  if (unknownName)
+    throw new Error(`Unknown stage "${unknownName}". Expected one of: ${Object.keys(STAGES).join(', ')}.`);
+
+  // The build runs beside the single-threaded stages. `startPreview` reports its failure.
+  if (stageNames.includes('acceptance')) buildPreview().catch(() => {});
+
+  for (const name of stageNames) {
+    const startTime = Date.now();
     await STAGES[name]();
-    console.log(`✓ ${name}, ${Math.round((Date.now() - start) / 1000)} s\n`);
+    console.log(`✓ ${name}, ${Math.round((Date.now() - startTime) / 1000)} s\n`);
   }
 });

@@ -4,18 +4,17 @@ import type { AddressInfo } from 'node:net';
 
 import sirv from 'sirv';
 
-import { PORTS } from '../settings';
 import { run } from './processes';
 
-/** Exports an Expo project for the browser, minified as a release is, serves it, and gives its address. */
-export async function serveBuilt(project: string, port = 0): Promise<string> {
-  await run('expo', ['export', '--platform', 'web'], { cwd: project });
-  const server = createServer(sirv(`${project}/dist`, { single: true, etag: true })).listen(
-    port,
-    'localhost',
-  );
+/** Exports an Expo project for the browser, minified as a release is. Returns the output directory. */
+export async function exportWebBuild(projectDirectory: string): Promise<string> {
+  await run('expo', ['export', '--platform', 'web'], { cwd: projectDirectory });
+  return `${projectDirectory}/dist`;
+}
+
+/** Returns the server's URL. The default `port` selects a free one. */
+export async function serveWebBuild(buildDirectory: string, port = 0): Promise<string> {
+  const server = createServer(sirv(buildDirectory, { single: true, etag: true })).listen(port, 'localhost');
   await once(server, 'listening');
   return `http://localhost:${(server.address() as AddressInfo).port}`;
 }
-
-export const serveBuiltPreview = (): Promise<string> => serveBuilt('dev', PORTS.app);
