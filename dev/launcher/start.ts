@@ -9,13 +9,23 @@ import { main, serve, waitFor } from './processes';
 
 const DATA = 'dev/.data';
 
-/** Has Metro build the page's script now, so that the first visit does not wait for it. */
+const LAZY_CHUNK_PATHS = ['/dev/web/core.bundle', '/dev/web/map/library.bundle'];
+
+async function fetchBundle(url: URL): Promise<void> {
+  const response = await fetch(url);
+  const body = await response.text();
+  if (!response.ok) throw new Error(`Metro returned HTTP ${response.status} for ${url.pathname}: ${body}`);
+}
+
+/** Has Metro build the entry and its lazy chunks now, so that the first visit waits for none of them. */
 async function buildPreview(): Promise<void> {
   await waitFor('The app', async () => (await fetch(APP_URL)).ok);
-  const [, script = ''] = /<script src="([^"]+)"/.exec(await (await fetch(APP_URL)).text()) ?? [];
-  const reply = await fetch(new URL(script, APP_URL));
-  const built = await reply.text();
-  if (!reply.ok) throw new Error(`The app does not build: ${built}`);
+  const [, scriptPath = ''] = /<script src="([^"]+)"/.exec(await (await fetch(APP_URL)).text()) ?? [];
+  const entryUrl = new URL(scriptPath, APP_URL);
+  await fetchBundle(entryUrl);
+  for (const chunkPath of LAZY_CHUNK_PATHS) {
+    await fetchBundle(new URL(`${chunkPath}${entryUrl.search}&modulesOnly=true&runModule=false`, APP_URL));
+  }
 }
 
 main(async () => {
