@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
   list: { gap: space.xs },
   fact: { flexDirection: 'row', gap: space.sm },
   icon: { paddingTop: 2 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -81,6 +81,7 @@ tour('console', async ({ open, shoot }) => {
   await button(t('console.erase.title')).click();
   await shoot(phone, '13-erase');
   await button(t('console.erase.action')).click();
+  await expect(sheet).toBeVisible();
   await shoot(phone, '14-erase-question');
   await button(t('console.erase.question.action')).click();
   await expect(text(t('console.queue.notFound.title'))).toBeVisible();

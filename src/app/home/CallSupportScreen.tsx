@@ -27,7 +27,7 @@ export function CallSupportScreen({ navigation }: ScreenProps<'CallSupport'>): R
       <SheetPanel title={t('home.tiles.tollFree.title')} onClose={navigation.goBack}>
         <View style={styles.number}>
           <IconWell icon="call-outline" tone="good" size={64} round />
-          <Copy variant="display" selectable centered>
+          <Copy variant="display" selectable centered maxFontSizeMultiplier={1.3}>
             {number}
           </Copy>
           <Copy variant="small" color="textSecondary">
