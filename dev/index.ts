@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+
 import { registerRootComponent } from 'expo';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 

@@ -1,7 +1,10 @@
+import iconFontUrl from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { registerRootComponent } from 'expo';
 import { Fragment } from 'react';
 
 import { createApp } from '@/createApp';
+
+document.fonts.add(new FontFace('Ionicons', `url("${iconFontUrl}")`, { display: 'block' }));
 
 registerRootComponent(
   createApp({

@@ -1,12 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentType, type ReactElement, type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { Dimensions } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary, CrashReporter } from '@/app/shell/CrashBoundary';
 import { Launch, type LaunchProps } from '@/app/shell/Launch';
 import { useLaunch } from '@/hooks/useLaunch';
 import { i18n } from '@/i18n/i18n';
+import { openStores } from '@/stores';
 
 interface Entry extends LaunchProps {
   /** Wraps the whole app. */
@@ -17,6 +19,12 @@ interface Entry extends LaunchProps {
   hideSplashScreen?: () => void;
 }
 
+/** Without initial metrics, SafeAreaProvider renders no children until it has measured the window. */
+const FULL_WINDOW_METRICS = {
+  frame: { x: 0, y: 0, ...Dimensions.get('window') },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 export function createApp({
   Root,
   useLanguageCodes,
@@ -24,6 +32,8 @@ export function createApp({
   hideSplashScreen,
   loadCore,
 }: Entry): ComponentType {
+  // Started here, so that storage is read while the root view is being created.
+  void openStores();
   return function Zveno(): ReactElement {
     const launched = useLaunch(useLanguageCodes());
     useEffect(() => {
@@ -32,7 +42,7 @@ export function createApp({
     return (
       <Root>
         <StatusBar style="dark" />
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics ?? FULL_WINDOW_METRICS}>
           <I18nextProvider i18n={i18n}>
             <CrashReporter value={reportError}>
               <CrashBoundary>{launched && <Launch loadCore={loadCore} />}</CrashBoundary>

@@ -1,10 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
+// The static entry expects the font in the native build, so no icon waits for it to load.
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import type { ReactElement } from 'react';
 
 import { type ColorRole, colors, type Tone, tones } from '@/styles/theme';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = IoniconsIconName;
 
 interface IconProps {
   name: IconName;
@@ -15,15 +15,13 @@ interface IconProps {
 }
 
 export function Icon({ name, size = 22, color = 'text', tone }: IconProps): ReactElement {
-  // The box holds the place while the font loads, so nothing shifts.
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <Ionicons
-        name={name}
-        size={size}
-        color={tone ? tones[tone].ink : colors[color]}
-        style={{ lineHeight: size }}
-      />
-    </View>
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={tone ? tones[tone].ink : colors[color]}
+      style={{ width: size, height: size, lineHeight: size }}
+    />
   );
 }

@@ -53,6 +53,7 @@ export function describeApp(settings: Settings, assets: string): ExpoConfig {
           motionUsagePermission: false,
         },
       ],
+      '@react-native-vector-icons/ionicons',
       '@rnmapbox/maps',
       '@sentry/react-native/expo',
     ],

@@ -1,24 +1,18 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import { localeFor } from '@/domain/locale';
 import { i18n } from '@/i18n/i18n';
-import { followNetwork } from '@/services/network';
-import { openStores } from '@/stores';
+import { hydrationStore } from '@/stores';
 import { deviceStore } from '@/stores/device';
 
-/** Whether the device's own data is open. Nothing here waits for the network. */
+/** Applies the user's language, and returns whether the persisted stores are hydrated. */
 export function useLaunch(deviceLanguageCodes: (string | null)[]): boolean {
-  const [opened, setOpened] = useState(false);
+  const locale = deviceStore(({ language }) => language) ?? localeFor(deviceLanguageCodes);
+  // Set before the children's first render. An effect alone would render Home twice.
+  useState(() => i18n.changeLanguage(locale));
   useLayoutEffect(() => {
-    void openStores().then(() => setOpened(true));
-  }, []);
-  useEffect(() => followNetwork(), []);
-
-  const deviceLocale = localeFor(deviceLanguageCodes);
-  const locale = deviceStore(({ language }) => language) ?? deviceLocale;
-  useLayoutEffect(() => {
-    void i18n.changeLanguage(locale);
+    if (i18n.language !== locale) void i18n.changeLanguage(locale);
   }, [locale]);
 
-  return opened;
+  return hydrationStore(({ isHydrated }) => isHydrated);
 }

@@ -4,18 +4,18 @@ import { linksStore } from '@/stores/links';
 
 import { useLocale } from './useLocale';
 
-interface Link {
-  value: string;
+interface Links {
+  /** The URL or phone number cached from the server, or else the build's. */
+  getValue: (key: LinkKey) => string;
   /** Support's own label, if it has set one. */
-  label: string | undefined;
+  getLabel: (key: LinkKey) => string | undefined;
 }
 
-/** Looks up a link: the one kept from the server, or else the build's. */
-export function useLinks(): (key: LinkKey) => Link {
+export function useLinks(): Links {
   const links = linksStore();
   const locale = useLocale();
-  return (key) => ({
-    value: links[key]?.value ?? settings.links[key],
-    label: links[key]?.[`label_${locale}`] || undefined,
-  });
+  return {
+    getValue: (key) => links[key]?.value ?? settings.links[key],
+    getLabel: (key) => links[key]?.[`label_${locale}`] || undefined,
+  };
 }

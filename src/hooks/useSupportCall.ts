@@ -14,7 +14,7 @@ interface SupportCall {
 
 /** Opens the dialer as soon as there is consent, which may have been given before. */
 export function useSupportCall(onDialled: () => void): SupportCall {
-  const phone = useLinks()('tollFree').value;
+  const phone = useLinks().getValue('tollFree');
   const { agreed, agree } = useContactConsent('supportCall');
   const { tryOpen } = useHandOff();
   const [unavailable, setUnavailable] = useState(false);

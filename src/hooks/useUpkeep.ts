@@ -6,6 +6,7 @@ import { SECOND } from '@/domain/time';
 import { nudgeFirestore } from '@/services/backend';
 import { sendLoggedConsents } from '@/services/consent';
 import { watchLinks } from '@/services/links';
+import { followNetwork } from '@/services/network';
 import { watchOwnRequests } from '@/services/requests';
 import { consentStore } from '@/stores/consent';
 import { writeFailureStore } from '@/stores/deviceStorage';
@@ -42,6 +43,7 @@ function useStorageWarning(): void {
 /** Keeps what Home draws from the device up to date, and sends what the device has logged. */
 export function useUpkeep(): void {
   const { uid } = useSession();
+  useEffect(() => followNetwork(), []);
   useEffect(() => onReconnect(nudgeFirestore), []);
   useLiveEffect(['links'], watchLinks(), storeLinks);
   useLiveEffect(['pendingRequest'], uid ? watchOwnRequests(uid, 1, 'pending') : null, ([newest]) =>

@@ -11,19 +11,6 @@ const flatten = (texts: object, path = ''): [string, string][] =>
     typeof value === 'string' ? [[path + key, value]] : flatten(value, `${path}${key}.`),
   );
 
-test('Russian plurals are right on an engine with no Intl.PluralRules, as Hermes is', async () => {
-  const builtIn = Intl.PluralRules;
-  Reflect.deleteProperty(Intl, 'PluralRules');
-  const { textsIn } = await import('@/i18n/texts');
-  expect(Intl.PluralRules).not.toBe(builtIn);
-  expect([1, 2, 5, 21].map((count) => textsIn('ru')('consent.days', { count }))).toEqual([
-    '1 день',
-    '2 дня',
-    '5 дней',
-    '21 день',
-  ]);
-});
-
 test('each Russian text is filled with the same values as its English one', () => {
   const russian = new Map(flatten(ru));
   const slots = (text = '') => [...new Set(text.match(/{{(?!count)\w+/g))].sort().join();

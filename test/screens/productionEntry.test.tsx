@@ -16,12 +16,7 @@ jest.mock('libphonenumber-js/max', () => mockRecordEvaluation('phone metadata'))
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
-jest.mock('expo-network', () => ({
-  getNetworkStateAsync: () => new Promise(() => {}),
-  addNetworkStateListener: () => ({ remove: () => {} }),
-}));
 jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: 'en' }] }));
-jest.mock('@expo/vector-icons/Ionicons', () => Object.assign(() => null, { loadFont: async () => {} }));
 jest.mock('@sentry/react-native', () => ({}));
 
 // Fake timers hold back the animation frame after which the entry loads the rest of the app.

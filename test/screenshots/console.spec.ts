@@ -30,7 +30,7 @@ tour('console', async ({ open, shoot }) => {
     page.getByRole('radio', { name: t(`console.queue.shelves.${name}`) });
   const sheet = page.getByRole('dialog');
 
-  await expect(button(t('console.title'))).toContainText(/\d/);
+  await expect(button(t('home.console.title'))).toContainText(/\d/);
   await text(t('home.unofficial')).scrollIntoViewIfNeeded();
   await shoot(phone, '01-home');
   await openConsole(phone);

@@ -51,7 +51,7 @@ tour('training', async ({ open, shoot, locale }) => {
   await button(t('training.news.keepWriting')).click();
   await button(t('common.back')).click();
 
-  await tab(t('console.sections.links')).click();
+  await tab(t('home.console.sections.links')).click();
   await shoot(agent, '09-links');
   await button(t('training.resources.video.title')).click();
   await field(t('training.links.address')).fill('http://video.example/sever');

@@ -18,8 +18,8 @@ export async function openSupportChat(phone: Phone, { agree = true } = {}) {
 }
 
 export async function openInbox({ button, tab, t }: Phone) {
-  await button(t('console.title')).click();
-  await tab(t('console.sections.chats')).click();
+  await button(t('home.console.title')).click();
+  await tab(t('home.console.sections.chats')).click();
 }
 
 /** Other tests' threads share the inbox, so this one may be some way down. */

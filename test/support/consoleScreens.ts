@@ -4,8 +4,8 @@ export async function openConsole(
   { button, tab, t }: Phone,
   section: 'requests' | 'chats' | 'offices' | 'news' | 'links' = 'requests',
 ) {
-  await button(t('console.title')).click();
-  await tab(t(`console.sections.${section}`)).click();
+  await button(t('home.console.title')).click();
+  await tab(t(`home.console.sections.${section}`)).click();
 }
 
 export const searchQueue = ({ page }: Phone, query: string) => page.getByRole('searchbox').fill(query);

@@ -37,7 +37,7 @@ export function ApplicantCard({ request }: ApplicantCardProps): ReactElement {
   const copyAll = (): void =>
     copy(rows.flatMap(({ label, value }) => (value ? `${label}: ${value}` : [])).join('\n'));
   return (
-    <Card flush title={t(`requests.kind.${kind}`)} aside={<SubmissionStatus status={status} />}>
+    <Card flush title={t(`common.requestKind.${kind}`)} aside={<SubmissionStatus status={status} />}>
       {erasedAt ? (
         <ListRow icon="eye-off-outline" tone="quiet" title={t('requests.mine.erased')} />
       ) : (

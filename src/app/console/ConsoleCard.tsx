@@ -24,15 +24,15 @@ export function ConsoleCard(): ReactElement | null {
   );
   const total = busy.reduce((sum, { count }) => sum + count, 0);
   const summary = busy
-    .map(({ queue, count }) => `${t(`console.sections.${queue}`)}\u00a0${formatCount(count)}`)
+    .map(({ queue, count }) => `${t(`home.console.sections.${queue}`)}\u00a0${formatCount(count)}`)
     .join(' · ');
   return (
     <Card flush>
       <ListRow
         icon="headset-outline"
         tone="info"
-        title={t('console.title')}
-        subtitle={summary || t(waiting ? 'console.home.clear' : 'console.home.hint')}
+        title={t('home.console.title')}
+        subtitle={summary || t(waiting ? 'home.console.clear' : 'home.console.hint')}
         trailing={total > 0 ? <CountBadge count={total} /> : undefined}
         onPress={() => navigate('Console')}
       />

@@ -30,7 +30,7 @@ export function ConsoleScreen({ navigation }: ScreenProps<'Console'>): ReactElem
   const [section, setSection] = useState<Section>('requests');
   return (
     <Screen
-      title={t('console.title')}
+      title={t('home.console.title')}
       layout="bare"
       actions={
         isAgent && (
@@ -47,7 +47,7 @@ export function ConsoleScreen({ navigation }: ScreenProps<'Console'>): ReactElem
         <TopTabs
           tabs={SECTIONS.map((value) => ({
             value,
-            label: t(`console.sections.${value}`),
+            label: t(`home.console.sections.${value}`),
             count: counts[value],
           }))}
           selected={section}

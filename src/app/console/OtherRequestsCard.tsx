@@ -36,7 +36,7 @@ export function OtherRequestsCard({ request }: OtherRequestsCardProps): ReactEle
       {others.data?.map(({ id, kind, status, createdAt }, index) => (
         <ListRow
           key={id}
-          title={t(`requests.kind.${kind}`)}
+          title={t(`common.requestKind.${kind}`)}
           subtitle={formatMoment(createdAt, locale)}
           trailing={<SubmissionStatus status={status} />}
           divided={index > 0}

@@ -43,7 +43,7 @@ export function QueueCard({ request, now, onDecide }: QueueCardProps): ReactElem
         <Touchable accessibilityHint={t('console.queue.open')} onPress={open} style={styles.summary}>
           <View style={styles.facts}>
             <Copy variant="label" color="brandText">
-              {t(`requests.kind.${kind}`)}
+              {t(`common.requestKind.${kind}`)}
             </Copy>
             <RequestFacts request={request} locale={locale} />
           </View>

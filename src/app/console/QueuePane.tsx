@@ -46,7 +46,7 @@ export function QueuePane({ waiting }: QueuePaneProps): ReactElement {
   });
   const kinds = [
     { value: null, label: t('console.queue.allKinds') },
-    ...REQUEST_KINDS.map((value) => ({ value, label: t(`requests.kind.${value}`) })),
+    ...REQUEST_KINDS.map((value) => ({ value, label: t(`common.requestKind.${value}`) })),
   ];
   return (
     <RequestList

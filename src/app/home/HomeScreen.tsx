@@ -24,15 +24,15 @@ export function HomeScreen(): ReactElement {
   const navigate = useOpen();
   const { top } = useSafeAreaInsets();
   const greeting = useGreeting();
-  const link = useLinks();
+  const links = useLinks();
   const { pendingRequest, supportUnread } = useGlance();
 
   const webTile = (key: WebTileKey): Pick<TileProps, 'title' | 'hint' | 'onPress'> => {
-    const { value: url, label: title = t(`home.tiles.${key}.title`) } = link(key);
+    const title = links.getLabel(key) ?? t(`home.tiles.${key}.title`);
     return {
       title,
       hint: t(`home.tiles.${key}.hint`),
-      onPress: () => navigate('WebSheet', { url, title, resume: true }),
+      onPress: () => navigate('WebSheet', { url: links.getValue(key), title, resume: true }),
     };
   };
 
@@ -55,7 +55,7 @@ export function HomeScreen(): ReactElement {
             <Tile
               icon="call-outline"
               tone="good"
-              title={link('tollFree').label ?? t('home.tiles.tollFree.title')}
+              title={links.getLabel('tollFree') ?? t('home.tiles.tollFree.title')}
               hint={t('home.tiles.tollFree.hint')}
               onPress={() => navigate('CallSupport')}
             />
@@ -74,7 +74,7 @@ export function HomeScreen(): ReactElement {
                 icon="hourglass-outline"
                 tone="waiting"
                 overline={t('home.pending')}
-                title={t(`requests.kind.${pendingRequest.kind}`)}
+                title={t(`common.requestKind.${pendingRequest.kind}`)}
                 subtitle={pendingRequest.applicantName}
                 onPress={() => navigate('MyRequests')}
               />

@@ -22,7 +22,7 @@ export function OwnRequestCard({ request }: OwnRequestCardProps): ReactElement {
   const { id, kind, applicantName, phone, email, city, country, sponsorPartnerId, link } = request;
   return (
     <SubmissionCard
-      title={t(`requests.kind.${kind}`)}
+      title={t(`common.requestKind.${kind}`)}
       submission={request}
       locale={locale}
       facts={[

@@ -17,7 +17,7 @@ export function RequestSentScreen({ navigation, route }: ScreenProps<'RequestSen
     navigation.navigate('MyRequests');
   };
   return (
-    <Screen title={t(`requests.kind.${kind}`)} onBack={navigation.popToTop}>
+    <Screen title={t(`common.requestKind.${kind}`)} onBack={navigation.popToTop}>
       <StatePanel
         icon="checkmark"
         tone="good"

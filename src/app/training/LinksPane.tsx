@@ -25,9 +25,9 @@ const readable = (url: string): string => url.replace('https://', '').replaceAll
 export function LinksPane(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const link = useLinks();
+  const links = useLinks();
   const shown = (key: LinkKey): string =>
-    key === 'tollFree' ? formatForDialing(link(key).value) : readable(link(key).value);
+    key === 'tollFree' ? formatForDialing(links.getValue(key)) : readable(links.getValue(key));
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Notice icon="flash-outline" text={t('training.links.intro')} />
@@ -39,7 +39,7 @@ export function LinksPane(): ReactElement {
               <ListRow
                 key={key}
                 {...LINK_LOOKS[key]}
-                title={link(key).label ?? t(linkNameKey(key))}
+                title={links.getLabel(key) ?? t(linkNameKey(key))}
                 subtitle={shown(key)}
                 divided={index > 0}
                 onPress={() => navigate('LinkEditor', { link: key })}

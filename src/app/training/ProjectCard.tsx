@@ -19,7 +19,7 @@ export function ProjectCard(): ReactElement | null {
         <ListRow
           key={id}
           icon="rocket-outline"
-          overline={t('training.post.onlyInApp')}
+          overline={t('home.onlyInApp')}
           title={title}
           divided={index > 0}
           onPress={() => navigate('Project', { id })}

@@ -18,7 +18,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): Re
   const { open } = useHandOff();
   const project = useProjects().find(({ id }) => id === route.params.id);
   return (
-    <Screen title={t('training.post.onlyInApp')}>
+    <Screen title={t('home.onlyInApp')}>
       {project ? (
         <>
           <PostCard whole post={project} locale={locale} onOpen={open} />

@@ -20,7 +20,7 @@ import { FeedEnd } from './FeedEnd';
 export function TrainingScreen(): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const link = useLinks();
+  const links = useLinks();
   const { open } = useHandOff();
   const posts = usePosts();
   const seenBefore = useNewsVisit();
@@ -34,8 +34,8 @@ export function TrainingScreen(): ReactElement {
               <ResourceCard
                 key={key}
                 resource={key}
-                label={link(key).label}
-                onPress={() => open(link(key).value)}
+                label={links.getLabel(key)}
+                onPress={() => open(links.getValue(key))}
               />
             ))}
             <AskSupportButton />

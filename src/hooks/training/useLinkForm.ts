@@ -27,7 +27,7 @@ export function useLinkForm(key: LinkKey, onSaved: () => void): LinkForm {
   const { navigate } = useNavigation();
   const { open } = useHandOff();
   const locale = useLocale();
-  const { value } = useLinks()(key);
+  const value = useLinks().getValue(key);
   const stored = linksStore((links) => links[key]);
   const labelIn = (language: Locale): string =>
     stored?.[`label_${language}`] || textsIn(language)(linkNameKey(key));

@@ -3,6 +3,7 @@ import type { CommonRefusal } from '@/domain/refusals';
 export const common = {
   appName: 'Zveno',
   tabs: { Home: 'Home', Team: 'My Team', Training: 'Training', Map: 'Map', Profile: 'Profile' },
+  requestKind: { register: 'Registration', selfLink: 'Self-registration link', firstLine: 'First line' },
   withNew_one: '{{label}}, {{count}} new',
   withNew_other: '{{label}}, {{count}} new',
   back: 'Back',

@@ -1,10 +1,7 @@
 import type { ConsoleRefusal } from '@/domain/console/contracts';
 
 export const supportConsole = {
-  title: 'Support console',
   formerAgent: 'a former agent',
-  sections: { requests: 'Requests', chats: 'Chats', offices: 'Offices', news: 'News', links: 'Links' },
-  home: { hint: 'Requests, chats, news and links', clear: 'Nobody is waiting' },
   closed: {
     title: 'For support only',
     text: 'This account has no support role. The team’s operator grants it.',

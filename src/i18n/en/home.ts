@@ -12,6 +12,13 @@ export const home = {
   },
   newReply: 'New reply',
   pending: 'Request pending',
+  console: {
+    title: 'Support console',
+    sections: { requests: 'Requests', chats: 'Chats', offices: 'Offices', news: 'News', links: 'Links' },
+    hint: 'Requests, chats, news and links',
+    clear: 'Nobody is waiting',
+  },
+  onlyInApp: 'Only in the app',
   call: {
     unavailable: 'Calling not available on this device',
     unavailableText: 'Dial the number from a phone, or write to us.',

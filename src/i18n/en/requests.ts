@@ -14,7 +14,6 @@ export const requests = {
     },
   },
   invited: { title: 'I have an invitation code', text: 'The partner who sent it becomes your sponsor.' },
-  kind: { register: 'Registration', selfLink: 'Self-registration link', firstLine: 'First line' },
   status: {
     pending: 'Pending',
     processed: 'Processed',

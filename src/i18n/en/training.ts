@@ -18,7 +18,6 @@ export const training = {
     olderOffline: 'Earlier posts need a connection.',
   },
   post: {
-    onlyInApp: 'Only in the app',
     project: 'Team project',
     new: 'New',
     edited: 'edited',

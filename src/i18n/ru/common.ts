@@ -4,6 +4,7 @@ import type { Translated } from '../translated';
 export const common: Translated<typeof english.common> = {
   appName: 'Звено',
   tabs: { Home: 'Главная', Team: 'Команда', Training: 'Обучение', Map: 'Карта', Profile: 'Профиль' },
+  requestKind: { register: 'Регистрация', selfLink: 'Ссылка для регистрации', firstLine: 'Первая линия' },
   withNew_one: '{{label}}, {{count}} новое',
   withNew_few: '{{label}}, {{count}} новых',
   withNew_many: '{{label}}, {{count}} новых',

@@ -2,10 +2,7 @@ import type * as english from '../en/console';
 import type { Translated } from '../translated';
 
 export const supportConsole: Translated<typeof english.supportConsole> = {
-  title: 'Консоль поддержки',
   formerAgent: 'бывший сотрудник',
-  sections: { requests: 'Заявки', chats: 'Чаты', offices: 'Офисы', news: 'Новости', links: 'Ссылки' },
-  home: { hint: 'Заявки, чаты, новости и ссылки', clear: 'Никто не ждёт ответа' },
   closed: {
     title: 'Только для поддержки',
     text: 'У этого аккаунта нет прав поддержки. Их выдаёт администратор команды.',

@@ -20,6 +20,13 @@ export const home: Translated<typeof english.home> = {
   },
   newReply: 'Новый ответ',
   pending: 'Заявка ждёт ответа',
+  console: {
+    title: 'Консоль поддержки',
+    sections: { requests: 'Заявки', chats: 'Чаты', offices: 'Офисы', news: 'Новости', links: 'Ссылки' },
+    hint: 'Заявки, чаты, новости и ссылки',
+    clear: 'Никто не ждёт ответа',
+  },
+  onlyInApp: 'Только в приложении',
   call: {
     unavailable: 'Звонки недоступны на этом устройстве',
     unavailableText: 'Наберите номер с телефона или напишите нам.',

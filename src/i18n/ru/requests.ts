@@ -18,7 +18,6 @@ export const requests: Translated<typeof english.requests> = {
     title: 'У меня есть код приглашения',
     text: 'Партнёр, который его прислал, станет вашим спонсором.',
   },
-  kind: { register: 'Регистрация', selfLink: 'Ссылка для регистрации', firstLine: 'Первая линия' },
   status: {
     pending: 'Ожидает',
     processed: 'Обработана',

@@ -19,7 +19,6 @@ export const training: Translated<typeof english.training> = {
     olderOffline: 'Для более ранних записей нужен интернет.',
   },
   post: {
-    onlyInApp: 'Только в приложении',
     project: 'Проект команды',
     new: 'Новое',
     edited: 'изменено',
