@@ -12,6 +12,9 @@ import { View, type ViewProps } from 'react-native';
 
 type VirtualListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
+/** FlashList's default on a phone. Its default in a browser is twice that. */
+const DRAW_DISTANCE = 250;
+
 const ItemCountContext = createContext<RefObject<number>>({ current: 0 });
 
 function Cell({ index, onLayout, ...viewProps }: ViewProps & { index: number }): ReactElement {
@@ -38,7 +41,7 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
   }, [itemCount]);
   return (
     <ItemCountContext value={itemCountRef}>
-      <FlashList {...props} CellRendererComponent={Cell} />
+      <FlashList drawDistance={DRAW_DISTANCE} {...props} CellRendererComponent={Cell} />
     </ItemCountContext>
   );
 }

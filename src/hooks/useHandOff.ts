@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/Toasts';
@@ -20,18 +21,25 @@ export function useHandOff(): HandOff {
   const { openUrl, share } = useParts();
 
   // canOpenURL is not asked: on Android 11 and later it says no to addresses that do open.
-  const tryOpen = async (...urls: string[]): Promise<boolean> => {
-    for (const url of urls.filter(mayLeaveApp)) {
-      if (
-        await openUrl(url).then(
+  const tryOpen = useCallback(
+    async (...urls: string[]): Promise<boolean> => {
+      for (const url of urls.filter(mayLeaveApp)) {
+        const isOpened = await openUrl(url).then(
           () => true,
           () => false,
-        )
-      )
-        return true;
-    }
-    return false;
-  };
+        );
+        if (isOpened) return true;
+      }
+      return false;
+    },
+    [openUrl],
+  );
+
+  const open = useCallback(
+    (...urls: string[]): void =>
+      void tryOpen(...urls).then((isOpened) => isOpened || showToast(t('common.cannotOpen'), 'error')),
+    [t, tryOpen],
+  );
 
   const copy = async (text: string): Promise<void> => {
     if (await setStringAsync(text).catch(() => false)) showToast(t('common.copied'));
@@ -40,8 +48,7 @@ export function useHandOff(): HandOff {
 
   return {
     tryOpen,
-    open: (...urls) =>
-      void tryOpen(...urls).then((opened) => opened || showToast(t('common.cannotOpen'), 'error')),
+    open,
     share: (message) => void share(message).catch(() => showToast(t('common.cannotShare'), 'error')),
     copy: (text) => void copy(text),
   };

@@ -1,5 +1,5 @@
 import { hashKey } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { Paged, Watch } from '@/types/live';
 
@@ -19,13 +19,10 @@ export function usePaged<Item>(
   const [widened, setWidened] = useState<{ list: string; count: number; shown: Item[] } | null>(null);
   const { count, shown } = widened?.list === list ? widened : { count: pageSize, shown: undefined };
   const live = useLive<Item[]>([...key, count], watchFirst?.(count) ?? null, NOTHING);
-  const full = live.data?.length === count;
-  return {
-    ...live,
-    data: live.data ?? shown,
-    hasMore: live.data ? full : shown !== undefined,
-    loadMore: () => {
-      if (live.data && full) setWidened({ list, count: count + pageSize, shown: live.data });
-    },
-  };
+  const { data } = live;
+  const isFull = data !== undefined && data.length >= count;
+  const loadMore = useCallback(() => {
+    if (isFull) setWidened({ list, count: data.length + pageSize, shown: data });
+  }, [data, isFull, list, pageSize]);
+  return { ...live, data: data ?? shown, hasMore: data ? isFull : shown !== undefined, loadMore };
 }

@@ -87,6 +87,22 @@ test('a message whose reply is lost is stored once and shows as sent', async ({ 
   await phone.page.unrouteAll({ behavior: 'wait' });
 });
 
+test('a first attempt commits without a read, and a retry reads before it commits', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await openSupportChat(phone);
+  await write(phone, 'Opens the thread');
+  await expect(bubble(phone, 'Opens the thread')).toContainText('Sent');
+
+  const methods: string[] = [];
+  await phone.page.route(/documents:(commit|batchGet)/, (route) => {
+    methods.push(route.request().url().includes(':commit') ? 'commit' : 'read');
+    return route.abort();
+  });
+  await write(phone, 'During an outage');
+  // The SDK makes each request twice.
+  await expect.poll(() => methods.slice(0, 4)).toEqual(['commit', 'commit', 'read', 'read']);
+});
+
 test('a guest’s message that is retried after sign-in is in the account’s thread once, as their own', async ({
   openPhone,
 }) => {
@@ -211,6 +227,29 @@ test('a long chat opens at its end and pages back; links open, text copies, and 
   await expect(phone.text('2000 / 2000')).toBeVisible();
   await press(phone, 'Send');
   await expect(bubble(phone, 'я🙂')).toContainText('Sent');
+});
+
+test('an open chat follows more than a page of new messages, and still pages back', async ({ openPhone }) => {
+  const account = await makeAccount();
+  const oldLines = Array.from({ length: 34 }, (_, index): SampleLine => [
+    account.uid,
+    `Old ${index}. ${'A longer line. '.repeat(index % 5)}`,
+    100 - index,
+  ]);
+  const chatId = await storeThread(account, oldLines);
+  const phone = await openPhone({ account });
+  await openSupportChat(phone);
+  await expect(bubble(phone, 'Old 33.')).toBeInViewport({ ratio: 1 });
+
+  for (let index = 0; index < 32; index += 1) {
+    await storeLines(chatId, [['agent', `New ${index}.`, 0]]);
+    await expect(bubble(phone, `New ${index}.`)).toBeInViewport({ ratio: 1 });
+  }
+  await phone.page.mouse.move(100, 300);
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, -800);
+    await expect(bubble(phone, 'Old 0.')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
 });
 
 test('support reads, answers with a saved reply and resolves; a new message reopens the thread', async ({

@@ -1,11 +1,10 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Awaiting } from '@/components/Awaiting';
 import { Aside } from '@/components/chat/Aside';
 import { Composer } from '@/components/chat/Composer';
-import { MessageList } from '@/components/chat/MessageList';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { useParts } from '@/contexts/PartsContext';
 import type { Line } from '@/domain/chat/timeline';
@@ -14,8 +13,7 @@ import { useMessageDraft } from '@/hooks/chat/useMessageDraft';
 import { useOnline } from '@/hooks/useNetwork';
 import { space } from '@/styles/theme';
 
-import { HistoryStart } from './HistoryStart';
-import { MessageRow } from './MessageRow';
+import { ChatHistory } from './ChatHistory';
 import { MessageSheet } from './MessageSheet';
 
 interface ChatViewProps {
@@ -37,9 +35,15 @@ interface ChatViewProps {
 }
 
 /** Apart from the list, so that typing redraws nothing else. */
-function DraftComposer({ address, tool }: { address: string; tool: ReactNode }): ReactElement {
+const DraftComposer = memo(function DraftComposer({
+  address,
+  tool,
+}: {
+  address: string;
+  tool: ReactNode;
+}): ReactElement {
   return <Composer {...useMessageDraft(address)} tool={tool} />;
-}
+});
 
 /** The one chat: a person's support thread, an agent's view of it, and a business chat. */
 export function ChatView(props: ChatViewProps): ReactElement {
@@ -55,20 +59,12 @@ export function ChatView(props: ChatViewProps): ReactElement {
   return (
     <KeyboardAvoidingContainer style={styles.room}>
       {lines.length > 0 ? (
-        <MessageList
-          lines={lines}
-          onOldestReached={history.loadMore}
-          renderLine={({ item: line, index }) => (
-            <>
-              {index === 0 && <HistoryStart history={history}>{intro}</HistoryStart>}
-              <MessageRow
-                {...line}
-                author={line.startsRun ? authorOf(line) : null}
-                hidden={hiddenIds.includes(line.senderId)}
-                onSelect={select}
-              />
-            </>
-          )}
+        <ChatHistory
+          conversation={conversation}
+          authorOf={authorOf}
+          hiddenIds={hiddenIds}
+          intro={intro}
+          onSelect={select}
         />
       ) : (
         <ScrollView tabIndex={0} contentContainerStyle={styles.blank}>

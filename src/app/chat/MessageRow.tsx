@@ -1,5 +1,4 @@
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Bubble } from '@/components/chat/Bubble';
@@ -7,49 +6,42 @@ import { Divider } from '@/components/chat/Divider';
 import { FailedActions } from '@/components/chat/FailedActions';
 import type { Line } from '@/domain/chat/timeline';
 import { useFailedMessages } from '@/hooks/chat/useFailedMessages';
-import { useHandOff } from '@/hooks/useHandOff';
-import { useLocale } from '@/hooks/useLocale';
 import { space } from '@/styles/theme';
-import { formatDay } from '@/utils/dates';
 
-/** The line's fields are props of their own, so a new message redraws no other row. */
-interface MessageRowProps extends Line {
+export interface MessageItem extends Line {
   author: string | null;
   hidden: boolean;
-  onSelect: (id: string) => void;
+  dayLabel: string | null;
+  unreadLabel: string | null;
 }
 
-export const MessageRow = memo(function MessageRow({
-  author,
-  hidden,
-  onSelect,
-  ...line
-}: MessageRowProps): ReactElement {
-  const { t } = useTranslation();
-  const locale = useLocale();
-  const { open } = useHandOff();
+interface MessageRowProps {
+  item: MessageItem;
+  onSelect: (id: string) => void;
+  onOpenLink: (url: string) => void;
+}
+
+function FailedMessageActions({ line: { id, refusal } }: { line: Line }): ReactElement {
   const { retry, discard } = useFailedMessages();
+  return <FailedActions refusal={refusal} onRetry={() => retry(id)} onDelete={() => discard(id)} />;
+}
+
+export function MessageRow({ item, onSelect, onOpenLink }: MessageRowProps): ReactElement {
   return (
-    <View style={[styles.row, line.startsRun && styles.apart]}>
-      {line.startsDay && <Divider label={formatDay(line.sentAt, locale)} />}
-      {line.startsUnread && <Divider ruled label={t('chat.unread')} />}
+    <View style={[styles.row, item.startsRun && styles.apart]}>
+      {item.dayLabel !== null && <Divider label={item.dayLabel} />}
+      {item.unreadLabel !== null && <Divider ruled label={item.unreadLabel} />}
       <Bubble
-        line={line}
-        author={author}
-        hidden={hidden}
-        onPress={() => onSelect(line.id)}
-        onOpenLink={open}
+        line={item}
+        author={item.author}
+        hidden={item.hidden}
+        onPress={() => onSelect(item.id)}
+        onOpenLink={onOpenLink}
       />
-      {line.mark === 'failed' && (
-        <FailedActions
-          refusal={line.refusal}
-          onRetry={() => retry(line.id)}
-          onDelete={() => discard(line.id)}
-        />
-      )}
+      {item.mark === 'failed' && <FailedMessageActions line={item} />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.md, paddingTop: space.xs },

@@ -1,7 +1,16 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 
 import type { Line } from '@/domain/chat/timeline';
 import { colors, radius, shadows, space } from '@/styles/theme';
@@ -9,37 +18,56 @@ import { colors, radius, shadows, space } from '@/styles/theme';
 import { IconButton } from '../IconButton';
 import { VirtualList } from '../VirtualList';
 
-interface MessageListProps {
+interface MessageListProps<Item> {
   /** Oldest first. */
-  lines: Line[];
-  renderLine: ListRenderItem<Line>;
+  lines: Item[];
+  renderLine: (line: Item) => ReactElement;
+  header: ReactNode;
   onOldestReached: () => void;
 }
 
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 const NEAR_END = 80;
 
+const getId = ({ id }: Line): string => id;
+
+/** Passes the header into the first cell without a change to FlashList's props, which would re-measure every row. */
+const HeaderContext = createContext<ReactNode>(null);
+
+function Header(): ReactNode {
+  return use(HeaderContext);
+}
+
 /** Opens at the newest message and follows new ones, unless the reader has scrolled back. */
-export function MessageList({ lines, renderLine, onOldestReached }: MessageListProps): ReactElement {
+export function MessageList<Item extends Line>(props: MessageListProps<Item>): ReactElement {
+  const { lines, renderLine, header, onOldestReached } = props;
   const { t } = useTranslation();
-  const list = useRef<FlashListRef<Line>>(null);
+  const list = useRef<FlashListRef<Item>>(null);
   const [away, setAway] = useState(false);
   const scroll = useRef({ offset: 0, following: true });
 
+  const renderItem = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => (
+      <>
+        {index === 0 && <Header />}
+        {renderLine(item)}
+      </>
+    ),
+    [renderLine],
+  );
+
   // Only scrolling back ends the following. The keyboard or a long message moves the end away too.
-  const track = ({
-    contentSize,
-    contentOffset: { y: offset },
-    layoutMeasurement: { height },
-  }: NativeScrollEvent): void => {
-    const toEnd = contentSize.height - height - offset;
+  const trackScroll = useCallback(({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    const { height } = nativeEvent.layoutMeasurement;
+    const offset = nativeEvent.contentOffset.y;
+    const toEnd = nativeEvent.contentSize.height - height - offset;
     const before = scroll.current;
     scroll.current = { offset, following: toEnd < NEAR_END || (before.following && offset >= before.offset) };
     setAway(toEnd > height);
-  };
-  const follow = (): void => {
+  }, []);
+  const followNewest = useCallback(() => {
     if (scroll.current.following) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-  };
+  }, []);
   const jumpToNewest = useCallback(() => {
     scroll.current.following = true;
     list.current?.scrollToEnd({ animated: false });
@@ -52,19 +80,21 @@ export function MessageList({ lines, renderLine, onOldestReached }: MessageListP
   }, [jumpToNewest, justWritten]);
 
   return (
-    <View onLayout={follow} style={styles.frame}>
-      <VirtualList
-        ref={list}
-        data={lines}
-        keyExtractor={({ id }) => id}
-        renderItem={renderLine}
-        maintainVisibleContentPosition={FROM_BOTTOM}
-        onStartReached={onOldestReached}
-        onScroll={({ nativeEvent }) => track(nativeEvent)}
-        onContentSizeChange={follow}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      />
+    <View onLayout={followNewest} style={styles.frame}>
+      <HeaderContext value={header}>
+        <VirtualList
+          ref={list}
+          data={lines}
+          keyExtractor={getId}
+          renderItem={renderItem}
+          maintainVisibleContentPosition={FROM_BOTTOM}
+          onStartReached={onOldestReached}
+          onScroll={trackScroll}
+          onContentSizeChange={followNewest}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        />
+      </HeaderContext>
       {away && (
         <IconButton
           icon="chevron-down"

@@ -21,9 +21,20 @@ const MARKS: Record<Mark, { icon: IconName; color: ColorRole }> = {
   failed: { icon: 'alert-circle', color: 'danger' },
 };
 
+function DeliveryMark({ mark }: { mark: Mark }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Icon name={MARKS[mark].icon} size={14} color={MARKS[mark].color} />
+      <Copy variant="caption" color={mark === 'failed' ? 'danger' : 'textSecondary'}>
+        {t(`chat.mark.${mark}`)}
+      </Copy>
+    </>
+  );
+}
+
 /** A message's time and, on one's own, how far it has come. */
 export function Stamp({ sentAt, mark }: StampProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View style={styles.stamp}>
       {mark !== 'sending' && mark !== 'failed' && (
@@ -31,14 +42,7 @@ export function Stamp({ sentAt, mark }: StampProps): ReactElement {
           {formatTime(sentAt)}
         </Copy>
       )}
-      {mark && (
-        <>
-          <Icon name={MARKS[mark].icon} size={14} color={MARKS[mark].color} />
-          <Copy variant="caption" color={mark === 'failed' ? 'danger' : 'textSecondary'}>
-            {t(`chat.mark.${mark}`)}
-          </Copy>
-        </>
-      )}
+      {mark && <DeliveryMark mark={mark} />}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { serverTimestamp } from 'firebase/firestore';
 
 import { askerIn, chatIdAt, messagesPath, OWN_THREAD } from '@/domain/chat/chat';
 import type { Deliver } from '@/domain/chat/courier';
-import type { Outgoing } from '@/domain/chat/outbox';
+import { type Outgoing, pauseAfter } from '@/domain/chat/outbox';
 import { CONSENT_VERSION } from '@/domain/consent/consent';
 import { reasonOf } from '@/domain/refusals';
 import { consentStore } from '@/stores/consent';
@@ -18,15 +18,17 @@ function assertStillQueued(isStillQueued: () => boolean): void {
   if (!isStillQueued()) throw new Error('The message is no longer waiting to be sent');
 }
 
-function storeOnce(
+/** Without `readFirst` it takes one round trip, and the rules refuse it if the message exists. */
+function createMessage(
   { clientId, address, text }: Outgoing,
   uid: string,
   isStillQueued: () => boolean,
+  { readFirst }: { readFirst: boolean },
 ): Promise<void> {
   const chatId = chatIdAt(address, uid);
   const messageRef = documentAt(`${messagesPath(chatId)}/${clientId}`);
   return writeNow(async (transaction) => {
-    if ((await transaction.get(messageRef)).exists()) return;
+    if (readFirst && (await transaction.get(messageRef)).exists()) return;
     assertStillQueued(isStillQueued);
     transaction.set(messageRef, {
       senderId: uid,
@@ -52,14 +54,16 @@ async function openThread(): Promise<void> {
 async function sendAs(uid: string, message: Outgoing, isStillQueued: () => boolean): Promise<void> {
   const toSupport = message.address === OWN_THREAD;
   if (toSupport) await sendLoggedConsents();
+  // A retry reads first, so that an outage does not leave commits in flight that land after the message has failed.
+  const readFirst = Date.now() - message.queuedAt >= pauseAfter(1);
   try {
-    await storeOnce(message, uid, isStillQueued);
+    await createMessage(message, uid, isStillQueued, { readFirst });
   } catch (error) {
     // The rules also say no when the thread is not open yet, and when an earlier try has landed this instant.
     if (reasonOf(error) !== 'forbidden') throw error;
     assertStillQueued(isStillQueued);
     if (toSupport) await openThread();
-    await storeOnce(message, uid, isStillQueued);
+    await createMessage(message, uid, isStillQueued, { readFirst: true });
   }
 }
 
