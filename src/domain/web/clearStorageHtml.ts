@@ -1,18 +1,19 @@
-/** A page that clears the storage of the origin it is loaded in, then posts a message to its WebView. */
+/** A page that clears the storage of the origin it is loaded in, and posts a message only on success. */
 export const CLEAR_STORAGE_HTML = `<script>
   function deleteDatabase({ name }) {
-    return new Promise((resolve) => {
+    return new Promise((resolve, reject) => {
       const request = indexedDB.deleteDatabase(name);
       request.onsuccess = resolve;
-      request.onerror = resolve;
+      request.onerror = reject;
     });
   }
 
   async function clearStorage() {
     localStorage.clear();
     await Promise.all((await indexedDB.databases()).map(deleteDatabase));
-    await Promise.all((await caches.keys()).map((name) => caches.delete(name)));
+    // The Cache API exists only in a secure context.
+    if (window.caches) await Promise.all((await caches.keys()).map((name) => caches.delete(name)));
   }
 
-  clearStorage().finally(() => window.ReactNativeWebView.postMessage('cleared'));
+  clearStorage().then(() => window.ReactNativeWebView.postMessage('cleared'));
 </script>`;
