@@ -1,5 +1,6 @@
 import { changeEach, db, deleteEach } from '../common/firebase';
 import type { PersonalDataKeeper } from '../common/personalData';
+import { queryRequestsByPhone } from '../requests/queryRequestsByPhone';
 
 export const consoleKeeper: PersonalDataKeeper = {
   deleteAccount: (uid) =>
@@ -8,7 +9,7 @@ export const consoleKeeper: PersonalDataKeeper = {
     ),
   // A guest's consent is filed under a uid, and only its request ties it to the phone.
   eraseByPhone: async (phone) => {
-    const requests = await db().collection('registrationRequests').where('phone', '==', phone).select().get();
+    const requests = await queryRequestsByPhone(phone).select().get();
     for (const { id } of requests.docs)
       await deleteEach(db().collection('consents').where('recordId', '==', id));
   },

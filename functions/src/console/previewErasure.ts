@@ -2,8 +2,8 @@ import { eraseByPhoneSchema } from '@/domain/console/contracts';
 
 import { findUid } from '../accounts/authUsers';
 import { type Callable, callable } from '../common/callable';
-import { db } from '../common/firebase';
 import { findGuestUids } from '../privacy/findGuestUids';
+import { queryRequestsByPhone } from '../requests/queryRequestsByPhone';
 import { findPerson } from './findPerson';
 
 export const previewErasure = (): Callable<'previewErasure'> =>
@@ -13,7 +13,7 @@ export const previewErasure = (): Callable<'previewErasure'> =>
     schema: eraseByPhoneSchema,
     handle: async ({ phone }) => {
       const account = await findPerson(await findUid(phone));
-      const requests = await db().collection('registrationRequests').where('phone', '==', phone).get();
+      const requests = await queryRequestsByPhone(phone).get();
       const applicantNames = new Set<string>(requests.docs.map((request) => request.get('applicantName')));
       return {
         accountName: account?.fullName ?? null,

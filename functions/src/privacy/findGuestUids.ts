@@ -1,5 +1,6 @@
 import { db } from '../common/firebase';
 import { findUser } from '../console/findPerson';
+import { queryRequestsByPhone } from '../requests/queryRequestsByPhone';
 
 async function isGuestWithSinglePhone(uid: string, phone: string): Promise<boolean> {
   if (await findUser(uid)) return false;
@@ -10,7 +11,7 @@ async function isGuestWithSinglePhone(uid: string, phone: string): Promise<boole
 /** The guest sessions that belong to `phone`. A guest who also submitted another phone may be a different person. */
 export async function findGuestUids(phone: string): Promise<string[]> {
   const [requests, threads] = await Promise.all([
-    db().collection('registrationRequests').where('phone', '==', phone).get(),
+    queryRequestsByPhone(phone).get(),
     db().collection('chats').where('guestPhone', '==', phone).get(),
   ]);
   const candidateUids = new Set<string | null>([

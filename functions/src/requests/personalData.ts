@@ -4,6 +4,7 @@ import { changeEach, db, deleteEach } from '../common/firebase';
 import type { PersonalDataKeeper } from '../common/personalData';
 import { findUser } from '../console/findPerson';
 import { buildErasureUpdate, submissionKeeper } from '../submissions/personalData';
+import { queryRequestsByPhone } from './queryRequestsByPhone';
 
 const BLANK_FIELDS = {
   applicantName: '',
@@ -21,13 +22,10 @@ const BLANK_FIELDS = {
 async function eraseWebPageRequests(team: Team, uid: string): Promise<void> {
   const user = await findUser(uid);
   if (!user) return;
-  await changeEach(
-    db().collection('registrationRequests').where('phone', '==', user.phone),
-    (batch, request) => {
-      const isFromWebPage = request.get('submittedBy') === null && request.get('kind') !== 'firstLine';
-      if (isFromWebPage) batch.update(request.ref, buildErasureUpdate(team, request, BLANK_FIELDS));
-    },
-  );
+  await changeEach(queryRequestsByPhone(user.phone), (batch, request) => {
+    const isFromWebPage = request.get('submittedBy') === null && request.get('kind') !== 'firstLine';
+    if (isFromWebPage) batch.update(request.ref, buildErasureUpdate(team, request, BLANK_FIELDS));
+  });
 }
 
 export function requestKeeper(team: Team): PersonalDataKeeper {
@@ -49,6 +47,6 @@ export function requestKeeper(team: Team): PersonalDataKeeper {
         batch.update(ref, { sponsorUid: null, invitationId: null }),
       );
     },
-    eraseByPhone: (phone) => deleteEach(db().collection('registrationRequests').where('phone', '==', phone)),
+    eraseByPhone: (phone) => deleteEach(queryRequestsByPhone(phone)),
   };
 }

@@ -1,14 +1,14 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
-import type { Applicant, RequestKind } from '@/domain/requests/request';
 import { nameKeys } from '@/domain/requests/nameKeys';
+import type { Applicant, RequestKind } from '@/domain/requests/request';
 import type { Team } from '@/domain/settings';
 import type { Envelope, Receipt } from '@/domain/submissions';
 import { DAY } from '@/domain/time';
 
 import type { Callers } from '../common/caller';
-import { db } from '../common/firebase';
 import { type Condition, storeSubmission } from '../submissions/storeSubmission';
+import { queryRequestsByPhone } from './queryRequestsByPhone';
 
 interface NewRequest {
   kind: RequestKind;
@@ -22,9 +22,7 @@ interface NewRequest {
 const noPendingTwin =
   (kind: RequestKind, phone: string): Condition =>
   async (transaction, now) => {
-    const twins = db()
-      .collection('registrationRequests')
-      .where('phone', '==', phone)
+    const twins = queryRequestsByPhone(phone)
       .where('kind', '==', kind)
       .where('status', '==', 'pending')
       .where('createdAt', '>', Timestamp.fromMillis(now.toMillis() - DAY));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Contact } from '@/domain/businessChats/businessChat';
-import { matchesName } from '@/domain/console/search';
+import { filterByName } from '@/domain/console/search';
 import { space } from '@/styles/theme';
 import type { Live } from '@/types/live';
 
@@ -53,7 +53,7 @@ export function MemberPicker({ contacts, picked, onChange, header }: MemberPicke
   );
   return (
     <VirtualList
-      data={searching ? everyone?.filter(({ name }) => matchesName(typed, name)) : everyone}
+      data={searching && everyone ? filterByName(everyone, typed) : everyone}
       keyExtractor={({ uid }) => uid}
       renderItem={({ item: { uid, name, inFirstLine } }) => (
         <ListRow

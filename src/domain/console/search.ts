@@ -42,8 +42,8 @@ export function meetsSearch(search: Search | null, nameKeys: string[]): boolean 
   );
 }
 
-/** Whether each word of `query` is a prefix of a word of `name`, in any order. */
-export function matchesName(query: string, name: string): boolean {
+/** Keeps the people for whom each word of `query` is a prefix of a word of their name, in any order. */
+export function filterByName<Person extends { name: string }>(people: Person[], query: string): Person[] {
   const search = readSearch(query);
-  return search?.by !== 'phone' && meetsSearch(search, nameKeys(name));
+  return search?.by === 'phone' ? [] : people.filter(({ name }) => meetsSearch(search, nameKeys(name)));
 }

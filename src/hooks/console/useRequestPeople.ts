@@ -1,11 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
-
 import type { RequestPeople } from '@/domain/console/contracts';
 import type { RegistrationRequest } from '@/domain/requests/request';
 import { call } from '@/services/call';
 import type { Live } from '@/types/live';
 
-import { useOnReconnect } from '../useNetwork';
+import { useFetch } from '../useFetch';
 
 export function useRequestPeople({
   id,
@@ -13,12 +11,8 @@ export function useRequestPeople({
   submittedBy,
   erasedAt,
 }: RegistrationRequest): Live<RequestPeople> {
-  const { data, error, isFetching, refetch } = useQuery({
+  return useFetch({
     queryKey: ['requestPeople', id, status, submittedBy, erasedAt],
     queryFn: () => call('describeRequest', { id }),
   });
-  const retry = (): void => void refetch();
-  useOnReconnect(() => error && retry());
-  if (data) return { data, status: 'ready', error: null, retry };
-  return { data, status: isFetching ? 'loading' : 'error', error, retry };
 }

@@ -1,0 +1,20 @@
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+
+import { reasonOf } from '@/domain/refusals';
+import type { Live } from '@/types/live';
+
+import { useOnline, useOnReconnect } from './useNetwork';
+
+/** A one-time query with the statuses of `useLive`. An outage is retried on reconnect, and a refusal is not. */
+export function useFetch<Value>(options: UseQueryOptions<Value>): Live<Value> {
+  const { data, error, isFetching, refetch } = useQuery(options);
+  const online = useOnline();
+  const retry = (): void => void refetch();
+  useOnReconnect(() => {
+    if (error && !reasonOf(error)) retry();
+  });
+
+  if (data !== undefined) return { data, status: 'ready', error, retry };
+  if (isFetching || !error) return { data, status: 'loading', error, retry };
+  return { data, status: online ? 'error' : 'offline', error, retry };
+}
