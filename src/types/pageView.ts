@@ -25,4 +25,5 @@ export interface PageViewProps {
 export interface SiteStorageCleanerProps {
   origin: string;
   onCleared: () => void;
+  onFailed: () => void;
 }

@@ -32,10 +32,10 @@ test('CLEAR_STORAGE_HTML clears the storage of its origin before it reports', as
   expect(await page.evaluate(() => caches.keys())).toEqual([]);
 });
 
-test('CLEAR_STORAGE_HTML does not report when a storage API fails', async ({ page }) => {
+test('CLEAR_STORAGE_HTML reports a failure when a storage API fails', async ({ page }) => {
   await page.addInitScript('indexedDB.databases = () => Promise.reject(new Error("Storage failure"))');
-  await Promise.all([page.waitForEvent('pageerror'), openCleaner(page)]);
-  expect(await page.title()).toBe('');
+  await openCleaner(page);
+  await expect(page).toHaveTitle('failed');
 });
 
 test('CLEAR_STORAGE_HTML reports in a web view without the Cache API', async ({ page }) => {

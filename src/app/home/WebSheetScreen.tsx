@@ -21,13 +21,13 @@ export function WebSheetScreen({ navigation, route }: ScreenProps<'WebSheet'>): 
   const { t } = useTranslation();
   const { url: start, title, resume = false } = route.params;
   const { PageView, SiteStorageCleaner, KeyboardAvoidingContainer } = useParts();
-  const staleOrigin = useStaleOrigin();
   const sheetTop = useSafeAreaInsets().top + space.lg;
   const { open, share } = useHandOff();
-  const { viewKey, view, url, progress, fault, goBack, goForward, goToStart, reload } = useWebPage(
+  const { viewKey, view, url, progress, fault, goBack, goForward, goToStart, reload, showFault } = useWebPage(
     start,
     resume,
   );
+  const staleOrigin = useStaleOrigin(start, () => showFault('staleStorage'));
   useHardwareBack(goBack);
   const page = (
     <>

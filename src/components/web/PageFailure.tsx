@@ -22,6 +22,7 @@ const ICONS: Record<PageFault, IconName> = {
   certificate: 'lock-open-outline',
   silent: 'hourglass-outline',
   crashed: 'alert-circle-outline',
+  staleStorage: 'shield-outline',
 };
 
 export function PageFailure({ fault, onRetry, onOpenExternally }: PageFailureProps): ReactElement {

@@ -1,4 +1,6 @@
-/** A page that clears the storage of the origin it is loaded in, and posts a message only on success. */
+export const CLEARED_MESSAGE = 'cleared';
+
+/** A page that clears the storage of the origin it is loaded in, then posts the result to its WebView. */
 export const CLEAR_STORAGE_HTML = `<script>
   function deleteDatabase({ name }) {
     return new Promise((resolve, reject) => {
@@ -15,5 +17,8 @@ export const CLEAR_STORAGE_HTML = `<script>
     if (window.caches) await Promise.all((await caches.keys()).map((name) => caches.delete(name)));
   }
 
-  clearStorage().then(() => window.ReactNativeWebView.postMessage('cleared'));
+  clearStorage().then(
+    () => window.ReactNativeWebView.postMessage('${CLEARED_MESSAGE}'),
+    () => window.ReactNativeWebView.postMessage('failed'),
+  );
 </script>`;

@@ -1,6 +1,6 @@
 import { hostOf } from './address';
 
-export type PageFault = 'offline' | 'server' | 'certificate' | 'silent' | 'crashed';
+export type PageFault = 'offline' | 'server' | 'certificate' | 'silent' | 'crashed' | 'staleStorage';
 
 export interface PagePlace {
   url: string;

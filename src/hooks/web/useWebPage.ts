@@ -31,6 +31,7 @@ interface WebPage {
   goForward: (() => void) | null;
   goToStart: (() => void) | null;
   reload: () => void;
+  showFault: (fault: PageFault) => void;
 }
 
 /** A sheet's page. With `resume` it opens where the sheet for `start` was last left. */
@@ -83,5 +84,6 @@ export function useWebPage(start: string, resume: boolean): WebPage {
     goForward: inHistory(state.canGoForward, 'goForward'),
     goToStart: shown === start ? null : () => remount(start),
     reload: () => (failure || waiting ? remount(failure?.url ?? requested ?? url) : handle?.reload()),
+    showFault: (fault) => onEvent({ type: 'failed', fault }),
   };
 }

@@ -24,6 +24,10 @@ export const web = {
       title: 'The site is not answering',
       text: 'It may be overloaded, or the connection may be weak.',
     },
+    staleStorage: {
+      title: 'Could not clear the previous login',
+      text: 'The site stays closed here so that it does not show another person’s account. Try again, or use your browser.',
+    },
     crashed: {
       title: 'The page stopped working',
       text: 'The device may be short of memory. Try again, or use your browser.',

@@ -1,25 +1,15 @@
 import { limit, orderBy, query, setDoc, Timestamp } from 'firebase/firestore';
 
 import { askerIn, markersPath, type Message, messagesPath, type ReadMarker } from '@/domain/chat/chat';
-import { retainOlderMessages } from '@/domain/chat/history';
 import type { Watch } from '@/types/live';
 
 import { collectionAt, documentAt, watchDocument, watchQuery } from '../documents';
 
 export const markerPath = (chatId: string, uid: string): string => `${markersPath(chatId)}/${uid}`;
 
-/** Newest first: the last `count` messages, and all that arrive later, so that no row leaves an open list. */
+/** Newest first. */
 export function watchMessages(chatId: string, count: number): Watch<Message[]> {
-  const watch = watchQuery<Message>(() =>
-    query(collectionAt(messagesPath(chatId)), orderBy('sentAt', 'desc'), limit(count)),
-  );
-  return (onValue, onError) => {
-    let messages: Message[] = [];
-    return watch((snapshot) => {
-      messages = retainOlderMessages(messages, snapshot, count);
-      onValue(messages);
-    }, onError);
-  };
+  return watchQuery(() => query(collectionAt(messagesPath(chatId)), orderBy('sentAt', 'desc'), limit(count)));
 }
 
 /** How far one person has read. Zero before they have read anything. */
