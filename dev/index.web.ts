@@ -11,6 +11,10 @@ registerRootComponent(
     Root: Fragment,
     useLanguageCodes: () => navigator.languages.map((tag) => tag.replace(/-.*/, '')),
     reportError: console.error,
+    initialMetrics: {
+      frame: { x: 0, y: 0, width: innerWidth, height: innerHeight },
+      insets: { top: 0, right: 0, bottom: 0, left: 0 },
+    },
     loadCore: () => import('./web/core'),
   }),
 );

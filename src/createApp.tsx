@@ -1,8 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentType, type ReactElement, type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { Dimensions } from 'react-native';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, type Metrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary, CrashReporter } from '@/app/shell/CrashBoundary';
 import { Launch, type LaunchProps } from '@/app/shell/Launch';
@@ -17,19 +16,16 @@ interface Entry extends LaunchProps {
   useLanguageCodes: () => (string | null)[];
   reportError: (error: unknown) => void;
   hideSplashScreen?: () => void;
+  /** With null, nothing is rendered until the safe area has been measured. */
+  initialMetrics?: Metrics | null;
 }
-
-/** Without initial metrics, SafeAreaProvider renders no children until it has measured the window. */
-const FULL_WINDOW_METRICS = {
-  frame: { x: 0, y: 0, ...Dimensions.get('window') },
-  insets: { top: 0, right: 0, bottom: 0, left: 0 },
-};
 
 export function createApp({
   Root,
   useLanguageCodes,
   reportError,
   hideSplashScreen,
+  initialMetrics = initialWindowMetrics,
   loadCore,
 }: Entry): ComponentType {
   // Started here, so that storage is read while the root view is being created.
@@ -42,7 +38,7 @@ export function createApp({
     return (
       <Root>
         <StatusBar style="dark" />
-        <SafeAreaProvider initialMetrics={initialWindowMetrics ?? FULL_WINDOW_METRICS}>
+        <SafeAreaProvider initialMetrics={initialMetrics}>
           <I18nextProvider i18n={i18n}>
             <CrashReporter value={reportError}>
               <CrashBoundary>{launched && <Launch loadCore={loadCore} />}</CrashBoundary>
