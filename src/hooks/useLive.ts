@@ -14,12 +14,13 @@ const SILENCE = 10 * SECOND;
 
 /**
  * Listens for as long as the component is mounted. `key` must hold everything that `watch` depends on.
- * With a null `watch` nothing is asked, and the data is `unasked`.
+ * With a null `watch` nothing is asked, and the data is `unasked`. Without `merge`, a snapshot replaces the data.
  */
 export function useLive<Value>(
   key: readonly unknown[],
   watch: Watch<Value> | null,
   unasked?: Value,
+  merge?: (previous: Value, snapshot: Value) => Value,
 ): Live<Value> {
   const { uid, user } = useSession();
   const online = useOnline();
@@ -32,6 +33,9 @@ export function useLive<Value>(
   const [trouble, setTrouble] = useState<{ run: string; error: Error | null } | null>(null);
 
   const listen = useEffectEvent<Watch<Value>>((onValue, onError) => watch?.(onValue, onError) ?? (() => {}));
+  const applySnapshot = useEffectEvent((previous: Value | undefined, snapshot: Value) =>
+    merge && previous ? merge(previous, snapshot) : snapshot,
+  );
   useEffect(() => {
     if (!asked) return;
     const silence = setTimeout(() => setTrouble({ run, error: null }), SILENCE);
@@ -40,7 +44,7 @@ export function useLive<Value>(
       (fresh) => {
         clearTimeout(silence);
         // Unchanged rows keep their identity, and a screen opened again starts from the cached copy.
-        const value = replaceEqualDeep(last, fresh);
+        const value = replaceEqualDeep(last, applySnapshot(last, fresh));
         last = value;
         queryClient.setQueryData([subject], value);
         setHeard({ subject, value });

@@ -9,16 +9,22 @@ import { useSession } from './useSession';
 export const PAGE_SIZE = 30;
 const NOTHING: never[] = [];
 
-/** A live list that starts with one page. Each further page widens the one listener, so every row stays live. */
+/** A live list that starts with one page. Each further page widens the one listener to cover every row. */
 export function usePaged<Item>(
   key: readonly unknown[],
   watchFirst: ((count: number) => Watch<Item[]>) | null,
   pageSize: number = PAGE_SIZE,
+  merge?: (previous: Item[], snapshot: Item[], limit: number) => Item[],
 ): Paged<Item> {
   const list = hashKey([useSession().uid, ...key]);
   const [widened, setWidened] = useState<{ list: string; count: number; shown: Item[] } | null>(null);
   const { count, shown } = widened?.list === list ? widened : { count: pageSize, shown: undefined };
-  const live = useLive<Item[]>([...key, count], watchFirst?.(count) ?? null, NOTHING);
+  const live = useLive<Item[]>(
+    [...key, count],
+    watchFirst?.(count) ?? null,
+    NOTHING,
+    merge && ((previous, snapshot) => merge(previous, snapshot, count)),
+  );
   const { data } = live;
   const isFull = data !== undefined && data.length >= count;
   const loadMore = useCallback(() => {

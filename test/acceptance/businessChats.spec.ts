@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { supportThreadId } from '@/domain/chat/chat';
 
 import { storeChat } from '../../dev/seed/businessChats';
+import { chatAt } from '../../functions/src/chat/documents';
+import { unnaming } from '../../functions/src/chat/names';
 import { db } from '../../functions/src/common/firebase';
 import { makeTeam, textsStoredIn } from '../support/chat';
 import { bubble, openChats, press, write } from '../support/chatScreens';
@@ -98,4 +100,20 @@ test('the last member still reads the chat, and can add someone found by name', 
   await phone.page.getByRole('checkbox').check();
   await press(phone, 'Add to chat');
   await expect(phone.button('Пётр Орлов')).toBeVisible();
+});
+
+test('a deleted account’s message leaves an open chat even if the listener misses its deletion', async ({
+  openPhone,
+}) => {
+  const [anna, igor] = await makeTeam('Igor Lebedev');
+  const chatId = await storeChat(randomUUID(), 'Seminar', [anna, igor], [[igor.uid, 'From Igor', 60]]);
+  const phone = await openPhone({ account: anna });
+  await openChats(phone);
+  await phone.button('Seminar').click();
+  await expect(bubble(phone, 'From Igor')).toBeVisible();
+
+  // Only the name is removed, so the listener reports no deletion, as it would for a message past its limit.
+  await chatAt(chatId).update(unnaming(igor.uid));
+
+  await expect(bubble(phone, 'From Igor')).toBeHidden();
 });

@@ -113,7 +113,7 @@ test('an attempt under way at sign-out is no longer wanted, and puts nothing bac
 });
 
 const CHATS = ['support', 'one', 'other'];
-const fates = fc.array(fc.constantFrom('arrives', 'requestLost', 'replyLost', 'stalls'), {
+const fates = fc.array(fc.constantFrom('arrives', 'requestLost', 'replyLost', 'readStalls', 'commitStalls'), {
   minLength: 200,
   maxLength: 200,
 });
@@ -137,11 +137,21 @@ test('of 1,250 messages under lost requests and replies, restarts and clock jump
       if (server.some(({ clientId }) => clientId === message.clientId)) totals.foundStored += 1;
       else if (wanted()) server.push(message);
     };
+    const storedAfterFailure = new Set<string>();
+    // A commit in flight cannot be withdrawn.
+    const storeStalledCommit = (message: Outgoing) => {
+      const isFailed = device
+        .outbox()
+        .some(({ clientId, state }) => clientId === message.clientId && state === 'failed');
+      if (isFailed) storedAfterFailure.add(message.clientId);
+      store(message, () => true);
+    };
     const device = makeDevice(async (message, wanted) => {
       const fate = { flaky: luck[tries++ % luck.length], down: 'requestLost', sound: 'arrives' }[network];
       // A stalled request gets through long after the device has given up on it.
-      if (fate === 'stalls') setTimeout(() => store(message, wanted), 3 * MINUTE);
-      await sleep(fate === 'stalls' ? 20 * SECOND : 300);
+      if (fate === 'readStalls') setTimeout(() => store(message, wanted), 3 * MINUTE);
+      if (fate === 'commitStalls') setTimeout(() => storeStalledCommit(message), 3 * MINUTE);
+      await sleep(fate.endsWith('Stalls') ? 20 * SECOND : 300);
       if (fate === 'arrives' || fate === 'replyLost') store(message, wanted);
       if (fate !== 'arrives' || !wanted()) await outage();
     });
@@ -161,7 +171,9 @@ test('of 1,250 messages under lost requests and replies, restarts and clock jump
     await pass(5 * MINUTE);
 
     for (const chat of CHATS) {
-      const order = server.filter(({ address }) => address === chat).map(({ text }) => Number(text));
+      const order = server
+        .filter(({ address, clientId }) => address === chat && !storedAfterFailure.has(clientId))
+        .map(({ text }) => Number(text));
       expect(order).toEqual([...order].sort((one, other) => one - other));
     }
     totals.unaided += server.length;

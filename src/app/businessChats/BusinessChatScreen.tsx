@@ -37,6 +37,8 @@ export function BusinessChatScreen({ navigation, route }: ScreenProps<'BusinessC
     const uid = senderId ?? '';
     return { uid, name: chat?.names[uid] || t('businessChats.unnamed') };
   };
+  // A deleted account loses its name and its messages. The listener misses the deletion of those past its limit.
+  const lines = conversation.lines.filter(({ senderId }) => !chat || (senderId ?? '') in chat.names);
   return (
     <Screen
       title={title}
@@ -53,7 +55,7 @@ export function BusinessChatScreen({ navigation, route }: ScreenProps<'BusinessC
       }
     >
       <ChatView
-        conversation={conversation}
+        conversation={{ ...conversation, lines }}
         authorOf={(line) => (line.mark ? null : authorOf(line).name)}
         hiddenIds={blockedIds}
         empty={

@@ -4,12 +4,13 @@ import type { Live } from '@/types/live';
 
 import { useFetch } from '../useFetch';
 import { useLocale } from '../useLocale';
+import { useOnReconnect } from '../useNetwork';
 import { useSession } from '../useSession';
 
 /** Whom the partner may add to a chat, by name. The server lists the same people that it will accept. */
 export function useContacts(): Live<Contact[]> {
   const locale = useLocale();
-  return useFetch({
+  const contacts = useFetch({
     queryKey: ['chatContacts', useSession().uid, locale],
     queryFn: async () => {
       const collator = new Intl.Collator(locale);
@@ -18,4 +19,6 @@ export function useContacts(): Live<Contact[]> {
       );
     },
   });
+  useOnReconnect(contacts.retry);
+  return contacts;
 }

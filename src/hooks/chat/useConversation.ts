@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 
 import { askerIn, chatIdAt, type Message } from '@/domain/chat/chat';
+import { retainOlderMessages } from '@/domain/chat/history';
 import { isOwn, type Line, timeline } from '@/domain/chat/timeline';
 import { watchMessages, watchSeenUntil } from '@/services/chat/messages';
 import type { Paged } from '@/types/live';
 
 import { useLive } from '../useLive';
-import { usePaged } from '../usePaged';
+import { PAGE_SIZE, usePaged } from '../usePaged';
 import { useSession } from '../useSession';
 import { useOwnMessages } from './useOwnMessages';
 import { useReading } from './useReading';
@@ -28,7 +29,12 @@ export function useConversation(address: string): Conversation {
     return { chatId: id, reader: { uid, forSupport: askerIn(id, uid) !== null } };
   }, [address, uid]);
 
-  const history = usePaged(['messages', chatId], chatId ? (count) => watchMessages(chatId, count) : null);
+  const history = usePaged(
+    ['messages', chatId],
+    chatId ? (count) => watchMessages(chatId, count) : null,
+    PAGE_SIZE,
+    retainOlderMessages,
+  );
   const stored = history.data;
   const { unsent, delivered } = useOwnMessages(address, stored);
   const unread = useReading(chatId, stored?.find((message) => !isOwn(message, reader))?.sentAt ?? 0);

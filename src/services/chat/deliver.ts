@@ -18,7 +18,7 @@ function assertStillQueued(isStillQueued: () => boolean): void {
   if (!isStillQueued()) throw new Error('The message is no longer waiting to be sent');
 }
 
-/** Without `readFirst` it takes one round trip, and the rules refuse it if the message exists. */
+/** Without `readFirst`, the rules refuse the write if the message exists. */
 function createMessage(
   { clientId, address, text }: Outgoing,
   uid: string,
@@ -39,6 +39,25 @@ function createMessage(
   });
 }
 
+/**
+ * Saves a round trip for a message that was just queued. Returns false for any other, or if the rules refuse it.
+ * Automatic retries are excluded, so that an outage does not leave a commit in flight for each of them.
+ */
+async function tryCreateWithoutRead(
+  message: Outgoing,
+  uid: string,
+  isStillQueued: () => boolean,
+): Promise<boolean> {
+  if (Date.now() - message.queuedAt >= pauseAfter(1)) return false;
+  try {
+    await createMessage(message, uid, isStillQueued, { readFirst: false });
+    return true;
+  } catch (error) {
+    if (reasonOf(error) === 'forbidden') return false;
+    throw error;
+  }
+}
+
 async function openThread(): Promise<void> {
   try {
     await call('openSupportThread', { consentVersion: CONSENT_VERSION });
@@ -54,10 +73,9 @@ async function openThread(): Promise<void> {
 async function sendAs(uid: string, message: Outgoing, isStillQueued: () => boolean): Promise<void> {
   const toSupport = message.address === OWN_THREAD;
   if (toSupport) await sendLoggedConsents();
-  // A retry reads first, so that an outage does not leave commits in flight that land after the message has failed.
-  const readFirst = Date.now() - message.queuedAt >= pauseAfter(1);
+  if (await tryCreateWithoutRead(message, uid, isStillQueued)) return;
   try {
-    await createMessage(message, uid, isStillQueued, { readFirst });
+    await createMessage(message, uid, isStillQueued, { readFirst: true });
   } catch (error) {
     // The rules also say no when the thread is not open yet, and when an earlier try has landed this instant.
     if (reasonOf(error) !== 'forbidden') throw error;
