@@ -19,10 +19,13 @@ export function TopTabs<Value extends string>({
   onSelect,
 }: TopTabsProps<Value>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const offsetByTab = useRef(new Map<Value, number>());
-  const selectTab = (value: Value): void => {
+  const widthByTab = useRef(new Map<Value, number>());
+  const selectTab = (value: Value, index: number): void => {
+    const offset = tabs
+      .slice(0, index)
+      .reduce((sum, tab) => sum + (widthByTab.current.get(tab.value) ?? 0), 0);
     // Scrolls a partly hidden tab into view, and leaves part of the previous tab tappable.
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, (offsetByTab.current.get(value) ?? 0) - size.control) });
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - size.control) });
     onSelect(value);
   };
   return (
@@ -34,13 +37,13 @@ export function TopTabs<Value extends string>({
       contentContainerStyle={styles.row}
     >
       <View role="tablist" style={styles.row}>
-        {tabs.map(({ value, label, count }) => (
+        {tabs.map(({ value, label, count }, index) => (
           <Touchable
             key={value}
             role="tab"
             aria-selected={value === selected}
-            onLayout={({ nativeEvent }) => offsetByTab.current.set(value, nativeEvent.layout.x)}
-            onPress={() => selectTab(value)}
+            onLayout={({ nativeEvent }) => widthByTab.current.set(value, nativeEvent.layout.width)}
+            onPress={() => selectTab(value, index)}
             style={[styles.tab, value === selected && styles.current]}
           >
             <Copy variant="label" color={value === selected ? 'text' : 'textSecondary'}>
