@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +16,7 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, onBack, actions }: HeaderProps): ReactElement {
+export const Header = memo(function Header({ title, subtitle, onBack, actions }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
@@ -37,7 +37,7 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps): React
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { backgroundColor: colors.brand },
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.xs,
   },
-  titles: { flex: 1, paddingVertical: space.xs },
+  titles: { flex: 1, paddingVertical: space.xs, paddingRight: space.sm },
   first: { paddingLeft: space.md },
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,27 +32,31 @@ export function BusinessChatScreen({ navigation, route }: ScreenProps<'BusinessC
   }, [ended, navigation, t]);
 
   const title = chat?.title ?? route.params.title;
-  const openDetails = (): void => navigation.navigate('ChatDetails', { chatId });
+  const openDetails = useCallback(() => navigation.navigate('ChatDetails', { chatId }), [chatId, navigation]);
   const authorOf = ({ senderId }: Message): Person => {
     const uid = senderId ?? '';
     return { uid, name: chat?.names[uid] || t('businessChats.unnamed') };
   };
   // A deleted account loses its name and its messages. The listener misses the deletion of those past its limit.
   const lines = conversation.lines.filter(({ senderId }) => !chat || (senderId ?? '') in chat.names);
+  const headerActions = useMemo(
+    () => (
+      <IconButton
+        icon="people-outline"
+        color="onBrand"
+        label={t('businessChats.details.title')}
+        onPress={openDetails}
+      />
+    ),
+    [openDetails, t],
+  );
   return (
     <Screen
       title={title}
       subtitle={chat ? t('businessChats.members', { count: chat.memberIds.length }) : undefined}
       layout="bare"
       offlineText={null}
-      actions={
-        <IconButton
-          icon="people-outline"
-          color="onBrand"
-          label={t('businessChats.details.title')}
-          onPress={openDetails}
-        />
-      }
+      actions={headerActions}
     >
       <ChatView
         conversation={{ ...conversation, lines }}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -28,20 +28,19 @@ export function SupportChatScreen({ navigation }: ScreenProps<'SupportChat'>): R
   const { data: thread } = useThread(OWN_THREAD);
   const { agreed, agree } = useContactConsent('supportChat');
   const isAgent = useIsAgent();
+  const headerActions = useMemo(
+    () => (
+      <IconButton
+        icon="call-outline"
+        color="onBrand"
+        label={t('home.tiles.tollFree.title')}
+        onPress={() => navigation.navigate('CallSupport')}
+      />
+    ),
+    [navigation, t],
+  );
   return (
-    <Screen
-      title={t('chat.support.title')}
-      layout="bare"
-      offlineText={null}
-      actions={
-        <IconButton
-          icon="call-outline"
-          color="onBrand"
-          label={t('home.tiles.tollFree.title')}
-          onPress={() => navigation.navigate('CallSupport')}
-        />
-      }
-    >
+    <Screen title={t('chat.support.title')} layout="bare" offlineText={null} actions={headerActions}>
       {isAgent && thread && <ThreadBar thread={thread} newestId={conversation.history.data?.[0]?.id} />}
       <ChatView
         conversation={conversation}
