@@ -44,6 +44,6 @@ export function MessageRow({ item, onSelect, onOpenLink }: MessageRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.md, paddingTop: space.xs },
-  apart: { paddingTop: space.sm },
+  row: { paddingHorizontal: space.md, paddingBottom: space.xs },
+  apart: { paddingTop: space.xs },
 });

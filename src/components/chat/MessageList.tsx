@@ -109,7 +109,7 @@ export function MessageList<Item extends Line>(props: MessageListProps<Item>): R
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  content: { paddingBottom: space.md },
+  content: { paddingBottom: space.sm },
   toNewest: {
     position: 'absolute',
     right: space.md,
