@@ -20,12 +20,16 @@ export function TopTabs<Value extends string>({
 }: TopTabsProps<Value>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const widthByTab = useRef(new Map<Value, number>());
-  const selectTab = (value: Value, index: number): void => {
+  const scrollToTab = (value: Value): void => {
+    const index = tabs.findIndex((tab) => tab.value === value);
     const offset = tabs
       .slice(0, index)
       .reduce((sum, tab) => sum + (widthByTab.current.get(tab.value) ?? 0), 0);
     // Scrolls a partly hidden tab into view, and leaves part of the previous tab tappable.
     scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - size.control) });
+  };
+  const selectTab = (value: Value): void => {
+    scrollToTab(value);
     onSelect(value);
   };
   return (
@@ -33,17 +37,18 @@ export function TopTabs<Value extends string>({
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scrollToTab(selected)}
       style={styles.strip}
       contentContainerStyle={styles.row}
     >
       <View role="tablist" style={styles.row}>
-        {tabs.map(({ value, label, count }, index) => (
+        {tabs.map(({ value, label, count }) => (
           <Touchable
             key={value}
             role="tab"
             aria-selected={value === selected}
             onLayout={({ nativeEvent }) => widthByTab.current.set(value, nativeEvent.layout.width)}
-            onPress={() => selectTab(value, index)}
+            onPress={() => selectTab(value)}
             style={[styles.tab, value === selected && styles.current]}
           >
             <Copy variant="label" color={value === selected ? 'text' : 'textSecondary'}>
