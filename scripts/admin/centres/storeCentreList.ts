@@ -1,11 +1,11 @@
-import { GrpcStatus, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { GrpcStatus, type QueryDocumentSnapshot, type WriteBatch } from 'firebase-admin/firestore';
 
 import { type CentreEntry, detailsOf } from '@/domain/map/centre';
 import { placeKey } from '@/domain/map/placeKey';
 
 import { db, entityOf } from '../../../functions/src/common/firebase';
 import { centreDocument, type CentreSource, sourceAt } from '../../../functions/src/offices/centres';
-import { type Plan, planImport, type StoredCentre } from './planImport';
+import { type Plan, planImport, type Step, type StoredCentre } from './planImport';
 import type { ListedCentre, Progress } from './readCentreList';
 
 const CENTRES_A_BATCH = 250;
@@ -27,13 +27,31 @@ async function loadStoredCentres(): Promise<LoadedCentre[]> {
   });
 }
 
-async function storeIdChanges(idChanges: Plan<LoadedCentre>['idChanges']): Promise<void> {
-  for (let start = 0; start < idChanges.length; start += CENTRES_A_BATCH) {
+async function writeInBatches<Item>(
+  items: Item[],
+  write: (batch: WriteBatch, item: Item) => void,
+  progress?: Progress,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += CENTRES_A_BATCH) {
     const batch = db().batch();
-    for (const { stored, fileId } of idChanges.slice(start, start + CENTRES_A_BATCH))
-      batch.update(sourceAt(stored.snapshot.id), { fileId });
+    const part = items.slice(start, start + CENTRES_A_BATCH);
+    for (const item of part) write(batch, item);
     await batch.commit();
+    progress?.(start + part.length, items.length);
   }
+}
+
+function writeCentre(batch: WriteBatch, { listed, stored }: Step<LoadedCentre>): void {
+  const centre = stored?.snapshot.ref ?? db().collection('centres').doc();
+  const source: CentreSource = {
+    fileId: listed.fileId ?? stored?.source?.fileId ?? null,
+    placeKey: placeKey(listed.details),
+    changedBySupport: false,
+  };
+  const document = { ...centreDocument(listed.details) };
+  if (stored) batch.update(centre, document, { lastUpdateTime: stored.snapshot.updateTime });
+  else batch.create(centre, document);
+  batch.set(sourceAt(centre.id), source);
 }
 
 /** Writes what is new or changed. A run that stops halfway is finished by running it again. */
@@ -42,33 +60,14 @@ export async function storeCentreList(
   progress?: Progress,
 ): Promise<Plan<StoredCentre>> {
   const plan = planImport(list, await loadStoredCentres());
-  await storeIdChanges(plan.idChanges);
+  await writeInBatches(plan.idChanges, (batch, { stored, fileId }) =>
+    batch.update(sourceAt(stored.snapshot.id), { fileId }),
+  );
   const writes = plan.steps.filter(({ outcome }) => outcome === 'added' || outcome === 'updated');
-  for (let start = 0; start < writes.length; start += CENTRES_A_BATCH) {
-    const batch = db().batch();
-    const part = writes.slice(start, start + CENTRES_A_BATCH);
-    for (const { listed, stored } of part) {
-      const centre = stored?.snapshot.ref ?? db().collection('centres').doc();
-      const source: CentreSource = {
-        fileId: listed.fileId ?? stored?.source?.fileId ?? null,
-        placeKey: placeKey(listed.details),
-        changedBySupport: false,
-      };
-      if (stored)
-        batch.update(
-          centre,
-          { ...centreDocument(listed.details) },
-          { lastUpdateTime: stored.snapshot.updateTime },
-        );
-      else batch.create(centre, centreDocument(listed.details));
-      batch.set(sourceAt(centre.id), source);
-    }
-    await batch.commit().catch((error: Error & { code?: number }) => {
-      throw error.code === GrpcStatus.FAILED_PRECONDITION
-        ? new Error('Support changed a centre meanwhile. Run the import again to finish it.')
-        : error;
-    });
-    progress?.(start + part.length, writes.length);
-  }
+  await writeInBatches(writes, writeCentre, progress).catch((error: Error & { code?: number }) => {
+    throw error.code === GrpcStatus.FAILED_PRECONDITION
+      ? new Error('Support changed a centre meanwhile. Run the import again to finish it.')
+      : error;
+  });
   return plan;
 }
