@@ -19,6 +19,9 @@ export function useContacts(): Live<Contact[]> {
       );
     },
   });
-  useOnReconnect(contacts.retry);
+  // Someone may have joined the team meanwhile. `useFetch` retries an outage itself.
+  useOnReconnect(() => {
+    if (!contacts.error) contacts.retry();
+  });
   return contacts;
 }
