@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +16,7 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
-export const Header = memo(function Header({ title, subtitle, onBack, actions }: HeaderProps): ReactElement {
+export function Header({ title, subtitle, onBack, actions }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
@@ -37,7 +37,7 @@ export const Header = memo(function Header({ title, subtitle, onBack, actions }:
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: { backgroundColor: colors.brand },

@@ -40,13 +40,16 @@ export function useLive<Value>(
     if (!asked) return;
     const silence = setTimeout(() => setTrouble({ run, error: null }), SILENCE);
     let last = queryClient.getQueryData<Value>([subject]);
+    let hasSnapshot = false;
     const stop = listen(
       (fresh) => {
         clearTimeout(silence);
         // Unchanged rows keep their identity, and a screen opened again starts from the cached copy.
         const value = replaceEqualDeep(last, applySnapshot(last, fresh));
-        last = value;
         queryClient.setQueryData([subject], value);
+        if (hasSnapshot && value === last) return;
+        hasSnapshot = true;
+        last = value;
         setHeard({ subject, value });
         setTrouble(null);
       },

@@ -1,10 +1,16 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useState } from 'react';
 
-/** Returns `value`, with each part that equals the previous render's keeping that render's identity. */
-export function useStructuralSharing<Value>(value: Value): Value {
-  const [previous, setPrevious] = useState(value);
-  const shared = replaceEqualDeep(previous, value);
-  if (shared !== previous) setPrevious(shared);
-  return shared;
+function createSharing<Value>(): (value: Value) => Value {
+  let previous: Value | undefined;
+  return (value) => {
+    previous = replaceEqualDeep(previous, value);
+    return previous;
+  };
+}
+
+/** Returns a stable function. Each part of its argument that equals its last result keeps that result's identity. */
+export function useStructuralSharing<Value>(): (value: Value) => Value {
+  const [share] = useState(createSharing<Value>);
+  return share;
 }

@@ -38,13 +38,22 @@ export function asRefusal(error: Error & { code?: string }): Error {
 const CONFIRMATIONS = { includeMetadataChanges: true };
 
 export function watchQuery<Entity>(query: () => Query): Watch<Entity[]> {
-  return (onValue, onError) =>
-    onSnapshot(
+  return (onValue, onError) => {
+    const entities: Entity[] = [];
+    return onSnapshot(
       query(),
       CONFIRMATIONS,
-      ({ docs, metadata }) => metadata.fromCache || onValue(docs.map(entityOf<Entity>)),
+      (snapshot) => {
+        // Only changed documents are converted, so an update does not slow as the list grows.
+        for (const { type, oldIndex, newIndex, doc: changed } of snapshot.docChanges()) {
+          if (type !== 'added') entities.splice(oldIndex, 1);
+          if (type !== 'removed') entities.splice(newIndex, 0, entityOf<Entity>(changed));
+        }
+        if (!snapshot.metadata.fromCache) onValue([...entities]);
+      },
       (error) => onError(asRefusal(error)),
     );
+  };
 }
 
 export function watchDocument<Entity>(path: string): Watch<Entity | null> {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { supportThreadId } from '@/domain/chat/chat';
+import { DAY } from '@/domain/time';
 
 import { type SampleLine, storeLines, storeThread } from '../../dev/seed/supportChats';
 import { markersOf } from '../../functions/src/chat/documents';
@@ -93,6 +94,18 @@ test('an open chat follows more than a page of new messages, and still pages bac
     await phone.page.mouse.wheel(0, -800);
     await expect(bubble(phone, 'Old 0.')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0], timeout: 30_000 });
+});
+
+test('after midnight, the next message turns an open chat’s Today into Yesterday', async ({ openPhone }) => {
+  const account = await makeAccount();
+  const chatId = await storeThread(account, [['agent', 'Before', 0]]);
+  const phone = await openPhone({ account, prepare: (page) => page.clock.install() });
+  await openSupportChat(phone, { agree: false });
+  await expect(bubble(phone, 'Before')).toBeVisible();
+
+  await phone.page.clock.setSystemTime((await storedChat(chatId)).lastMessage.sentAt + DAY);
+  await storeLines(chatId, [[account.uid, 'After', 0]]);
+  await expect(phone.text('Yesterday')).toBeVisible();
 });
 
 test('support reads, answers with a saved reply and resolves; a new message reopens the thread', async ({

@@ -1,10 +1,12 @@
 import { DAY, MINUTE } from '@/domain/time';
 
+import { storeLines, storeThread } from '../../dev/seed/supportChats';
 import { bubble, composer, openSupportChat, write } from '../support/chatScreens';
 import { documentsWith } from '../support/database';
 import { openList } from '../support/map';
 import { expect, test } from '../support/phone';
 import { agreeAndSubmit, fillApplicant, openRequestForm } from '../support/registration';
+import { makeAccount } from '../support/samples';
 
 const STORE_NAMES = [
   'centres',
@@ -79,6 +81,28 @@ for (const offsetDays of [-400, 400]) {
       await openSupportChat(phone);
       await write(phone, 'Hello');
       await expect(bubble(phone, 'Hello')).toContainText('Sent');
+    });
+
+    test('a reply that came before the chat was opened gets the unread divider', async ({ openPhone }) => {
+      const account = await makeAccount();
+      await storeThread(account, [
+        [account.uid, 'Question', 2],
+        ['agent', 'Answer', 1],
+      ]);
+      const phone = await openPhone({ account, prepare: offsetClock });
+      await openSupportChat(phone, { agree: false });
+      await expect(phone.text('New messages')).toBeVisible();
+    });
+
+    test('a reply to an open chat gets no unread divider', async ({ openPhone }) => {
+      const account = await makeAccount();
+      const chatId = await storeThread(account, [[account.uid, 'Question', 2]]);
+      const phone = await openPhone({ account, prepare: offsetClock });
+      await openSupportChat(phone, { agree: false });
+      await expect(bubble(phone, 'Question')).toBeVisible();
+      await storeLines(chatId, [['agent', 'Answer', 0]]);
+      await expect(bubble(phone, 'Answer')).toBeVisible();
+      await expect(phone.text('New messages')).toBeHidden();
     });
   });
 }

@@ -63,7 +63,7 @@ test('days, runs and the unread messages each start at one line', () => {
     message('b', 'ann', 2),
     message('a', 'ann', 1),
   ];
-  const lines = linesOf({ stored, unread: { after: NOON + DAY, before: NOON + 2 * DAY } });
+  const lines = linesOf({ stored, unread: { after: NOON + DAY, until: NOON + DAY + 1 } });
   const starting = (what: string) => lines.filter((line) => line[what]).map(({ id }) => id);
   expect(['startsDay', 'startsRun', 'startsUnread'].map(starting)).toEqual([
     ['a', 'c'],

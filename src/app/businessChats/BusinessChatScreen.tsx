@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useEffect, useMemo } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,11 +6,9 @@ import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { StatePanel } from '@/components/StatePanel';
 import { showToast } from '@/components/Toasts';
-import type { Person } from '@/domain/businessChats/businessChat';
-import type { Message } from '@/domain/chat/chat';
+import type { Line } from '@/domain/chat/timeline';
 import { useBlockedIds } from '@/hooks/businessChats/useBlocking';
 import { useBusinessChat } from '@/hooks/businessChats/useBusinessChat';
-import { useConversation } from '@/hooks/chat/useConversation';
 import { colors, space } from '@/styles/theme';
 
 import { ChatView } from '../chat/ChatView';
@@ -21,7 +19,6 @@ import { SafetyActions } from './SafetyActions';
 export function BusinessChatScreen({ navigation, route }: ScreenProps<'BusinessChat'>): ReactElement {
   const { chatId } = route.params;
   const { t } = useTranslation();
-  const conversation = useConversation(chatId);
   const { data: chat, ended } = useBusinessChat(chatId);
   const blockedIds = useBlockedIds();
 
@@ -32,23 +29,11 @@ export function BusinessChatScreen({ navigation, route }: ScreenProps<'BusinessC
   }, [ended, navigation, t]);
 
   const title = chat?.title ?? route.params.title;
-  const openDetails = useCallback(() => navigation.navigate('ChatDetails', { chatId }), [chatId, navigation]);
-  const authorOf = ({ senderId }: Message): Person => {
-    const uid = senderId ?? '';
-    return { uid, name: chat?.names[uid] || t('businessChats.unnamed') };
-  };
-  // A deleted account loses its name and its messages. The listener misses the deletion of those past its limit.
-  const lines = conversation.lines.filter(({ senderId }) => !chat || (senderId ?? '') in chat.names);
-  const headerActions = useMemo(
-    () => (
-      <IconButton
-        icon="people-outline"
-        color="onBrand"
-        label={t('businessChats.details.title')}
-        onPress={openDetails}
-      />
-    ),
-    [openDetails, t],
+  const openDetails = (): void => navigation.navigate('ChatDetails', { chatId });
+  const names = chat?.names;
+  const getAuthor = useCallback(
+    ({ mark, senderId }: Line) => (mark ? null : names?.[senderId ?? ''] || t('businessChats.unnamed')),
+    [names, t],
   );
   return (
     <Screen
@@ -56,11 +41,20 @@ export function BusinessChatScreen({ navigation, route }: ScreenProps<'BusinessC
       subtitle={chat ? t('businessChats.members', { count: chat.memberIds.length }) : undefined}
       layout="bare"
       offlineText={null}
-      actions={headerActions}
+      actions={
+        <IconButton
+          icon="people-outline"
+          color="onBrand"
+          label={t('businessChats.details.title')}
+          onPress={openDetails}
+        />
+      }
     >
       <ChatView
-        conversation={{ ...conversation, lines }}
-        authorOf={(line) => (line.mark ? null : authorOf(line).name)}
+        address={chatId}
+        // A deleted account loses its name and its messages. The listener misses the deletion of those past its limit.
+        senderIds={chat?.namedIds}
+        getAuthor={getAuthor}
         hiddenIds={blockedIds}
         empty={
           <StatePanel
@@ -79,11 +73,18 @@ export function BusinessChatScreen({ navigation, route }: ScreenProps<'BusinessC
             </View>
           )
         }
-        renderActions={(line, close) =>
-          !line.mark && (
-            <SafetyActions message={line} author={authorOf(line)} chatTitle={title} onDone={close} />
-          )
-        }
+        renderActions={(line, close) => {
+          const name = getAuthor(line);
+          if (!name || !line.senderId) return null;
+          return (
+            <SafetyActions
+              message={line}
+              author={{ uid: line.senderId, name }}
+              chatTitle={title}
+              onDone={close}
+            />
+          );
+        }}
       />
     </Screen>
   );

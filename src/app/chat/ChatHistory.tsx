@@ -1,52 +1,107 @@
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { startOfToday } from 'date-fns/startOfToday';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { Awaiting } from '@/components/Awaiting';
+import { Aside } from '@/components/chat/Aside';
 import { MessageList } from '@/components/chat/MessageList';
+import { OfflineBanner } from '@/components/OfflineBanner';
 import type { Line } from '@/domain/chat/timeline';
-import type { Conversation } from '@/hooks/chat/useConversation';
+import { useConversation } from '@/hooks/chat/useConversation';
 import { useHandOff } from '@/hooks/useHandOff';
-import { useLocale } from '@/hooks/useLocale';
-import { useStructuralSharing } from '@/hooks/useStructuralSharing';
-import { formatDay } from '@/utils/dates';
+import { useOnline } from '@/hooks/useNetwork';
+import { space } from '@/styles/theme';
 
 import { HistoryStart } from './HistoryStart';
-import { type MessageItem, MessageRow } from './MessageRow';
+import { MessageRow } from './MessageRow';
+import { MessageSheet } from './MessageSheet';
 
-interface ChatHistoryProps {
-  conversation: Conversation;
-  authorOf: (line: Line) => string | null;
-  hiddenIds: (string | null)[];
-  intro: ReactNode;
-  onSelect: (id: string) => void;
+export interface ChatHistoryProps {
+  /** A chat's id, or `OWN_THREAD`. */
+  address: string;
+  /** If set, stored messages from anyone else are left out. */
+  senderIds?: string[];
+  /** Returns null where a bubble needs no name. Memoize it: a new function renders every row again. */
+  getAuthor?: (line: Line) => string | null;
+  /** Senders whose text is replaced by a notice. */
+  hiddenIds?: (string | null)[];
+  /** Shown in a chat with no messages. */
+  empty: ReactNode;
+  /** Shown above the first message. */
+  intro?: ReactNode;
+  /** Renders a bar above the list, given the id of the newest stored message in it. */
+  renderBar?: (newestId: string | undefined) => ReactNode;
+  /** Renders a message's actions other than Copy. */
+  renderActions?: (line: Line, close: () => void) => ReactNode;
 }
 
-/** Keeps the list's items and callbacks referentially stable, so that an update renders only the changed rows. */
-export function ChatHistory(props: ChatHistoryProps): ReactElement {
-  const { conversation, authorOf, hiddenIds, intro, onSelect } = props;
-  const { history, lines } = conversation;
-  const { t } = useTranslation();
-  const locale = useLocale();
-  const { open } = useHandOff();
+const NO_IDS: string[] = [];
+const getNoAuthor = (): null => null;
 
-  const toItem = (line: Line): MessageItem => ({
-    ...line,
-    author: line.startsRun ? authorOf(line) : null,
-    hidden: hiddenIds.includes(line.senderId),
-    dayLabel: line.startsDay ? formatDay(line.sentAt, locale) : null,
-    unreadLabel: line.startsUnread ? t('chat.unread') : null,
-  });
-  const items = useStructuralSharing(lines.map(toItem));
+export function ChatHistory(props: ChatHistoryProps): ReactElement {
+  const { address, senderIds, getAuthor = getNoAuthor, hiddenIds = NO_IDS } = props;
+  const { empty, intro, renderBar, renderActions } = props;
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { open } = useHandOff();
+  const { history, lines } = useConversation(address, senderIds);
+  const [selectedId, select] = useState<string | null>(null);
+  const selected = lines.find(({ id }) => id === selectedId);
+  const close = (): void => select(null);
+
   const renderLine = useCallback(
-    (item: MessageItem) => <MessageRow item={item} onSelect={onSelect} onOpenLink={open} />,
-    [onSelect, open],
+    (line: Line) => (
+      <MessageRow
+        line={line}
+        author={line.startsRun ? getAuthor(line) : null}
+        hidden={hiddenIds.includes(line.senderId)}
+        onSelect={select}
+        onOpenLink={open}
+      />
+    ),
+    [getAuthor, hiddenIds, open],
   );
 
   return (
-    <MessageList
-      lines={items}
-      renderLine={renderLine}
-      header={<HistoryStart history={history}>{intro}</HistoryStart>}
-      onOldestReached={history.loadMore}
-    />
+    <>
+      {renderBar?.(history.data?.[0]?.id)}
+      {lines.length > 0 ? (
+        <MessageList
+          lines={lines}
+          renderLine={renderLine}
+          // "Today" becomes "Yesterday" at midnight.
+          extraData={startOfToday().getTime()}
+          header={<HistoryStart history={history}>{intro}</HistoryStart>}
+          onOldestReached={history.loadMore}
+        />
+      ) : (
+        <ScrollView tabIndex={0} contentContainerStyle={styles.blank}>
+          {history.data ? empty : <Awaiting live={history} />}
+        </ScrollView>
+      )}
+      {history.status === 'error' && lines.length > 0 && (
+        <Aside
+          icon="alert-circle-outline"
+          text={t('chat.historyFailed')}
+          action={{ label: t('common.retry'), onPress: history.retry }}
+        />
+      )}
+      {(!online || history.status === 'offline') && <OfflineBanner text={t('chat.offline')} />}
+      {selected && (
+        <MessageSheet
+          line={selected}
+          author={getAuthor(selected)}
+          hidden={hiddenIds.includes(selected.senderId)}
+          onClose={close}
+        >
+          {renderActions?.(selected, close)}
+        </MessageSheet>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  blank: { flexGrow: 1, padding: space.lg },
+});

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Bubble } from '@/components/chat/Bubble';
@@ -6,19 +7,27 @@ import { Divider } from '@/components/chat/Divider';
 import { FailedActions } from '@/components/chat/FailedActions';
 import type { Line } from '@/domain/chat/timeline';
 import { useFailedMessages } from '@/hooks/chat/useFailedMessages';
+import { useLocale } from '@/hooks/useLocale';
 import { space } from '@/styles/theme';
-
-export interface MessageItem extends Line {
-  author: string | null;
-  hidden: boolean;
-  dayLabel: string | null;
-  unreadLabel: string | null;
-}
+import { formatDay } from '@/utils/dates';
 
 interface MessageRowProps {
-  item: MessageItem;
+  line: Line;
+  author: string | null;
+  hidden: boolean;
   onSelect: (id: string) => void;
   onOpenLink: (url: string) => void;
+}
+
+function Dividers({ line }: { line: Line }): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  return (
+    <>
+      {line.startsDay && <Divider label={formatDay(line.sentAt, locale)} />}
+      {line.startsUnread && <Divider ruled label={t('chat.unread')} />}
+    </>
+  );
 }
 
 function FailedMessageActions({ line: { id, refusal } }: { line: Line }): ReactElement {
@@ -26,19 +35,18 @@ function FailedMessageActions({ line: { id, refusal } }: { line: Line }): ReactE
   return <FailedActions refusal={refusal} onRetry={() => retry(id)} onDelete={() => discard(id)} />;
 }
 
-export function MessageRow({ item, onSelect, onOpenLink }: MessageRowProps): ReactElement {
+export function MessageRow({ line, author, hidden, onSelect, onOpenLink }: MessageRowProps): ReactElement {
   return (
-    <View style={[styles.row, item.startsRun && styles.apart]}>
-      {item.dayLabel !== null && <Divider label={item.dayLabel} />}
-      {item.unreadLabel !== null && <Divider ruled label={item.unreadLabel} />}
+    <View style={[styles.row, line.startsRun && styles.apart]}>
+      {(line.startsDay || line.startsUnread) && <Dividers line={line} />}
       <Bubble
-        line={item}
-        author={item.author}
-        hidden={item.hidden}
-        onPress={() => onSelect(item.id)}
+        line={line}
+        author={author}
+        hidden={hidden}
+        onPress={() => onSelect(line.id)}
         onOpenLink={onOpenLink}
       />
-      {item.mark === 'failed' && <FailedMessageActions line={item} />}
+      {line.mark === 'failed' && <FailedMessageActions line={line} />}
     </View>
   );
 }

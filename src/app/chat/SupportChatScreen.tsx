@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -7,7 +7,7 @@ import { ConsentNotice } from '@/components/ConsentNotice';
 import { IconButton } from '@/components/IconButton';
 import { StatePanel } from '@/components/StatePanel';
 import { OWN_THREAD } from '@/domain/chat/chat';
-import { useConversation } from '@/hooks/chat/useConversation';
+import type { Line } from '@/domain/chat/timeline';
 import { useThread } from '@/hooks/chat/useThread';
 import { useIsAgent } from '@/hooks/console/useIsAgent';
 import { useContactConsent } from '@/hooks/useContactConsent';
@@ -24,27 +24,32 @@ import { agentName } from './threadTexts';
 export function SupportChatScreen({ navigation }: ScreenProps<'SupportChat'>): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const conversation = useConversation(OWN_THREAD);
   const { data: thread } = useThread(OWN_THREAD);
   const { agreed, agree } = useContactConsent('supportChat');
   const isAgent = useIsAgent();
-  const headerActions = useMemo(
-    () => (
-      <IconButton
-        icon="call-outline"
-        color="onBrand"
-        label={t('home.tiles.tollFree.title')}
-        onPress={() => navigation.navigate('CallSupport')}
-      />
-    ),
-    [navigation, t],
+  const names = thread?.names;
+  const getAuthor = useCallback(
+    (line: Line) => (line.fromSupport ? agentName(names, line, t) : null),
+    [names, t],
   );
   return (
-    <Screen title={t('chat.support.title')} layout="bare" offlineText={null} actions={headerActions}>
-      {isAgent && thread && <ThreadBar thread={thread} newestId={conversation.history.data?.[0]?.id} />}
+    <Screen
+      title={t('chat.support.title')}
+      layout="bare"
+      offlineText={null}
+      actions={
+        <IconButton
+          icon="call-outline"
+          color="onBrand"
+          label={t('home.tiles.tollFree.title')}
+          onPress={() => navigation.navigate('CallSupport')}
+        />
+      }
+    >
       <ChatView
-        conversation={conversation}
-        authorOf={(line) => (line.fromSupport ? agentName(thread, line, t) : null)}
+        address={OWN_THREAD}
+        getAuthor={getAuthor}
+        renderBar={(newestId) => isAgent && thread && <ThreadBar thread={thread} newestId={newestId} />}
         empty={
           <StatePanel
             icon="chatbubbles-outline"

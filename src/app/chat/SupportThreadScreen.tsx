@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Awaiting } from '@/components/Awaiting';
@@ -7,7 +7,8 @@ import { Aside } from '@/components/chat/Aside';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { StatePanel } from '@/components/StatePanel';
-import { useConversation } from '@/hooks/chat/useConversation';
+import type { Line } from '@/domain/chat/timeline';
+import { useFailedAddresses } from '@/hooks/chat/useFailedMessages';
 import { addToDraft } from '@/hooks/chat/useMessageDraft';
 import { useThread } from '@/hooks/chat/useThread';
 import { useLocale } from '@/hooks/useLocale';
@@ -27,15 +28,19 @@ export function SupportThreadScreen({ navigation, route }: ScreenProps<'SupportT
   const { t } = useTranslation();
   const locale = useLocale();
   const { uid } = useSession();
-  const conversation = useConversation(chatId);
+  const hasFailedReply = useFailedAddresses().includes(chatId);
   const live = useThread(chatId);
   const [picking, setPicking] = useState(false);
   const thread = live.data;
+  const names = thread?.names;
+  const getAuthor = useCallback(
+    (line: Line) => (line.fromSupport && line.senderId !== uid ? agentName(names, line, t) : null),
+    [names, t, uid],
+  );
 
   const gone = (
     <StatePanel
       icon="chatbubbles-outline"
-
       title={t('chat.inbox.gone.title')}
       text={t('chat.inbox.gone.text')}
     >
@@ -43,19 +48,18 @@ export function SupportThreadScreen({ navigation, route }: ScreenProps<'SupportT
     </StatePanel>
   );
   // The thread was deleted with replies still in the outbox. The agent can copy or delete them.
-  if (thread === null && conversation.lines.some(({ mark }) => mark === 'failed')) {
+  if (thread === null && hasFailedReply) {
     return (
       <Screen title={t('chat.support.title')} layout="bare" offlineText={null}>
         <ChatView
-          conversation={conversation}
-          authorOf={() => null}
+          address={chatId}
           empty={gone}
           gate={<Notice title={t('chat.inbox.gone.title')} text={t('chat.inbox.gone.text')} />}
         />
       </Screen>
     );
   }
-  if (!thread || live.error) {
+  if (thread === null || live.status === 'error' || live.status === 'offline') {
     return (
       <Screen title={t('chat.support.title')}>{thread === null ? gone : <Awaiting live={live} />}</Screen>
     );
@@ -67,21 +71,23 @@ export function SupportThreadScreen({ navigation, route }: ScreenProps<'SupportT
   };
   return (
     <Screen
-      title={askerName(thread, t)}
-      subtitle={`${askerRole(thread, t)} · ${t(`chat.inbox.status.${thread.status}`)}`}
+      title={thread ? askerName(thread, t) : t('chat.support.title')}
+      subtitle={thread && `${askerRole(thread, t)} · ${t(`chat.inbox.status.${thread.status}`)}`}
       layout="bare"
       offlineText={null}
     >
-      <ThreadBar thread={thread} newestId={conversation.history.data?.[0]?.id} />
       <ChatView
-        conversation={conversation}
-        authorOf={(line) => (line.fromSupport && line.senderId !== uid ? agentName(thread, line, t) : null)}
+        address={chatId}
+        getAuthor={getAuthor}
+        renderBar={(newestId) => thread && <ThreadBar thread={thread} newestId={newestId} />}
         empty={gone}
         intro={
-          <Aside
-            icon="shield-checkmark-outline"
-            text={t('chat.support.consentGiven', { date: formatDate(thread.consentAt, locale) })}
-          />
+          thread && (
+            <Aside
+              icon="shield-checkmark-outline"
+              text={t('chat.support.consentGiven', { date: formatDate(thread.consentAt, locale) })}
+            />
+          )
         }
         tool={
           <IconButton

@@ -17,10 +17,10 @@ export function askerName(thread: SupportThread, t: TFunction): string {
 }
 
 export function agentName(
-  thread: SupportThread | null | undefined,
+  names: SupportThread['names'] | undefined,
   { senderId }: Message,
   t: TFunction,
 ): string {
-  const name = senderId && thread?.names[senderId];
+  const name = senderId && names?.[senderId];
   return name ? t('chat.support.agent', { name }) : t('chat.support.name');
 }

@@ -18,10 +18,12 @@ import { colors, radius, shadows, space } from '@/styles/theme';
 import { IconButton } from '../IconButton';
 import { VirtualList } from '../VirtualList';
 
-interface MessageListProps<Item> {
+interface MessageListProps {
   /** Oldest first. */
-  lines: Item[];
-  renderLine: (line: Item) => ReactElement;
+  lines: Line[];
+  renderLine: (line: Line) => ReactElement;
+  /** Every row renders again when this changes. */
+  extraData: unknown;
   header: ReactNode;
   onOldestReached: () => void;
 }
@@ -39,14 +41,14 @@ function Header(): ReactNode {
 }
 
 /** Opens at the newest message and follows new ones, unless the reader has scrolled back. */
-export function MessageList<Item extends Line>(props: MessageListProps<Item>): ReactElement {
-  const { lines, renderLine, header, onOldestReached } = props;
+export function MessageList(props: MessageListProps): ReactElement {
+  const { lines, renderLine, extraData, header, onOldestReached } = props;
   const { t } = useTranslation();
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<FlashListRef<Line>>(null);
   const [away, setAway] = useState(false);
   const scroll = useRef({ offset: 0, following: true });
 
-  const renderItem = useCallback<ListRenderItem<Item>>(
+  const renderItem = useCallback<ListRenderItem<Line>>(
     ({ item, index }) => (
       <>
         {index === 0 && <Header />}
@@ -85,6 +87,7 @@ export function MessageList<Item extends Line>(props: MessageListProps<Item>): R
         <VirtualList
           ref={list}
           data={lines}
+          extraData={extraData}
           keyExtractor={getId}
           renderItem={renderItem}
           maintainVisibleContentPosition={FROM_BOTTOM}

@@ -33,7 +33,7 @@ interface Sources {
   /** How far the other side has read. */
   seenUntil: number;
   /** The span of time whose messages were unread when the chat was opened. */
-  unread: { after: number; before: number } | null;
+  unread: { after: number; until: number } | null;
 }
 
 export function isOwn({ senderId, fromSupport }: Message, { uid, forSupport }: Reader): boolean {
@@ -65,7 +65,7 @@ export function timeline({ reader, stored, delivered, unsent, seenUntil, unread 
   const ordered = [...entries.values()];
   const unanswered = ordered.slice(ordered.findLastIndex(({ mark }) => mark) + 1);
   const firstUnread =
-    unread && unanswered.find(({ mark, sentAt }) => !mark && sentAt > unread.after && sentAt < unread.before);
+    unread && unanswered.find(({ sentAt }) => sentAt > unread.after && sentAt <= unread.until);
   return ordered.map((entry, index) => {
     const before = ordered[index - 1];
     const startsDay = !before || !isSameDay(before.sentAt, entry.sentAt);

@@ -1,27 +1,25 @@
 import { useMemo } from 'react';
 
 import { askerIn, chatIdAt, type Message } from '@/domain/chat/chat';
-import { retainOlderMessages } from '@/domain/chat/history';
 import { isOwn, type Line, timeline } from '@/domain/chat/timeline';
-import { watchMessages, watchSeenUntil } from '@/services/chat/messages';
+import { watchSeenUntil } from '@/services/chat/messages';
 import type { Paged } from '@/types/live';
 
 import { useLive } from '../useLive';
-import { PAGE_SIZE, usePaged } from '../usePaged';
 import { useSession } from '../useSession';
+import { useStructuralSharing } from '../useStructuralSharing';
+import { useMessageHistory } from './useMessageHistory';
 import { useOwnMessages } from './useOwnMessages';
 import { useReading } from './useReading';
 
-export interface Conversation {
-  /** A chat's id, or `OWN_THREAD`. */
-  address: string;
+interface Conversation {
   /** What the server holds, newest first. */
   history: Paged<Message>;
   lines: Line[];
 }
 
-/** One chat as its reader sees it. Looking at it marks it read. */
-export function useConversation(address: string): Conversation {
+/** One chat as its reader sees it, limited to `senderIds` if given. Looking at it marks it read. */
+export function useConversation(address: string, senderIds?: string[]): Conversation {
   const { uid } = useSession();
   const { chatId, reader } = useMemo(() => {
     if (!uid) return { chatId: null, reader: { uid, forSupport: false } };
@@ -29,22 +27,29 @@ export function useConversation(address: string): Conversation {
     return { chatId: id, reader: { uid, forSupport: askerIn(id, uid) !== null } };
   }, [address, uid]);
 
-  const history = usePaged(
-    ['messages', chatId],
-    chatId ? (count) => watchMessages(chatId, count) : null,
-    PAGE_SIZE,
-    retainOlderMessages,
-  );
+  const { history, newestAtOpening } = useMessageHistory(chatId);
   const stored = history.data;
   const { unsent, delivered } = useOwnMessages(address, stored);
-  const unread = useReading(chatId, stored?.find((message) => !isOwn(message, reader))?.sentAt ?? 0);
+  const readAtOpening = useReading(chatId, stored?.find((message) => !isOwn(message, reader))?.sentAt ?? 0);
   // Most members of a large chat only read, and need no one else's marker.
   const hasWritten = chatId && uid && stored?.some((message) => isOwn(message, reader));
   const seenUntil = useLive(['seenUntil', chatId], hasWritten ? watchSeenUntil(chatId, uid) : null).data ?? 0;
 
-  const lines = useMemo(
-    () => timeline({ reader, stored: stored ?? [], delivered, unsent, seenUntil, unread }),
-    [delivered, reader, seenUntil, stored, unread, unsent],
-  );
-  return { address, history, lines };
+  const shareUnchanged = useStructuralSharing<Line[]>();
+  const lines = useMemo(() => {
+    const shown = stored?.filter(({ senderId }) => senderIds?.includes(senderId ?? '') ?? true) ?? [];
+    const unread = readAtOpening === null ? null : { after: readAtOpening, until: newestAtOpening };
+    return shareUnchanged(timeline({ reader, stored: shown, delivered, unsent, seenUntil, unread }));
+  }, [
+    delivered,
+    newestAtOpening,
+    readAtOpening,
+    reader,
+    seenUntil,
+    senderIds,
+    shareUnchanged,
+    stored,
+    unsent,
+  ]);
+  return { history, lines };
 }

@@ -9,31 +9,25 @@ import { networkStore } from '@/stores/network';
 import { useLive } from '../useLive';
 import { useSession } from '../useSession';
 
-interface Span {
-  after: number;
-  before: number;
-}
-
 export const unreadKey = (uid: string | null, chatId: string): unknown[] => ['unread', uid, chatId];
 
-/** Moves the person's marker up to `newestAt` while they look, and gives the span that was unread when they came. */
-export function useReading(chatId: string | null, newestAt: number): Span | null {
+/** Moves the person's marker up to `newestAt` while they look, and returns where it was when they came. */
+export function useReading(chatId: string | null, newestAt: number): number | null {
   const { uid } = useSession();
   const focused = useIsFocused();
   const chances = networkStore((state) => state.chances);
   const { data: readAt } = useLive(['readAt', chatId], chatId && uid ? watchReadAt(chatId, uid) : null);
 
-  const [openedAt] = useState(Date.now);
-  const [unread, setUnread] = useState<Span | null>(null);
-  if (!unread && readAt !== undefined) setUnread({ after: readAt, before: openedAt });
+  const [initialReadAt, setInitialReadAt] = useState<number | null>(null);
+  if (initialReadAt === null && readAt !== undefined) setInitialReadAt(readAt);
 
   // Compared with the marker as it was found, or a refused write would be made again without end.
   useEffect(() => {
-    if (!chatId || !uid || !unread || newestAt <= unread.after) return;
+    if (!chatId || !uid || initialReadAt === null || newestAt <= initialReadAt) return;
     if (!focused || AppState.currentState === 'background') return;
     const recount = (): Promise<void> => queryClient.invalidateQueries({ queryKey: unreadKey(uid, chatId) });
     // A refusal means that the chat is gone, or that another device has read further.
     void markRead(chatId, uid, newestAt).then(recount, recount);
-  }, [chances, chatId, focused, newestAt, uid, unread]);
-  return unread;
+  }, [chances, chatId, focused, initialReadAt, newestAt, uid]);
+  return initialReadAt;
 }

@@ -39,18 +39,10 @@ function createMessage(
   });
 }
 
-/**
- * Saves a round trip for a message that was just queued. Returns false for any other, or if the rules refuse it.
- * Automatic retries are excluded, so that an outage does not leave a commit in flight for each of them.
- */
-async function tryCreateWithoutRead(
-  message: Outgoing,
-  uid: string,
-  isStillQueued: () => boolean,
-): Promise<boolean> {
-  if (Date.now() - message.queuedAt >= pauseAfter(1)) return false;
+/** Resolves to false if the rules refuse `write`. */
+async function isAllowed(write: Promise<void>): Promise<boolean> {
   try {
-    await createMessage(message, uid, isStillQueued, { readFirst: false });
+    await write;
     return true;
   } catch (error) {
     if (reasonOf(error) === 'forbidden') return false;
@@ -73,16 +65,18 @@ async function openThread(): Promise<void> {
 async function sendAs(uid: string, message: Outgoing, isStillQueued: () => boolean): Promise<void> {
   const toSupport = message.address === OWN_THREAD;
   if (toSupport) await sendLoggedConsents();
-  if (await tryCreateWithoutRead(message, uid, isStillQueued)) return;
-  try {
-    await createMessage(message, uid, isStillQueued, { readFirst: true });
-  } catch (error) {
-    // The rules also say no when the thread is not open yet, and when an earlier try has landed this instant.
-    if (reasonOf(error) !== 'forbidden') throw error;
-    assertStillQueued(isStillQueued);
-    if (toSupport) await openThread();
-    await createMessage(message, uid, isStillQueued, { readFirst: true });
-  }
+  const create = (options: { readFirst: boolean }): Promise<void> =>
+    createMessage(message, uid, isStillQueued, options);
+
+  // Skipping the read saves a round trip. A retry does not, or an outage would leave a commit in flight for each.
+  const isJustQueued = Date.now() - message.queuedAt < pauseAfter(1);
+  if (isJustQueued && (await isAllowed(create({ readFirst: false })))) return;
+  if (await isAllowed(create({ readFirst: true }))) return;
+
+  // The rules also refuse if the thread is not open yet, or if an earlier attempt was stored after the read.
+  assertStillQueued(isStillQueued);
+  if (toSupport) await openThread();
+  await create({ readFirst: true });
 }
 
 export const deliver: Deliver = async (message, isStillQueued) => {
