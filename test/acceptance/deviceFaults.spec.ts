@@ -7,6 +7,8 @@ import { openList } from '../support/map';
 import { expect, test } from '../support/phone';
 import { agreeAndSubmit, fillApplicant, openRequestForm } from '../support/registration';
 import { makeAccount } from '../support/samples';
+import { makeInvitation, SPOILERS } from '../support/team';
+import { cardOf, openTeam } from '../support/teamScreens';
 
 const STORE_NAMES = [
   'centres',
@@ -74,6 +76,18 @@ for (const offsetDays of [-400, 400]) {
 
       const [{ consentAt }] = await documentsWith('registrationRequests', 'phone', phoneNumber);
       expect(Math.abs(Date.now() - Number(consentAt))).toBeLessThan(5 * MINUTE);
+    });
+
+    test('an invitation expires by the server’s time', async ({ openPhone }) => {
+      const account = await makeAccount();
+      const [active, expired] = [
+        await makeInvitation(account),
+        await makeInvitation(account, SPOILERS.expired),
+      ];
+      const phone = await openPhone({ account, prepare: offsetClock });
+      await openTeam(phone);
+      await expect(cardOf(phone, active.code).getByRole('button', { name: 'Revoke' })).toBeVisible();
+      await expect(cardOf(phone, expired.code)).toContainText('Expired');
     });
 
     test('a message is sent', async ({ openPhone }) => {

@@ -6,6 +6,7 @@ import { deleteAccount } from '../privacy/deleteAccount';
 import { withdrawConsent } from '../privacy/withdrawConsent';
 import { adoptGuestData } from './adoptGuestData';
 import { checkUserActive } from './checkUserActive';
+import { getServerTime } from './getServerTime';
 import { sendSignInCode } from './sendSignInCode';
 import { verifySignInCode } from './verifySignInCode';
 
@@ -14,6 +15,7 @@ export function accountFunctions(dependencies: Dependencies): FunctionsFor<Accou
     sendSignInCode: sendSignInCode(dependencies),
     verifySignInCode: verifySignInCode(dependencies),
     checkUserActive: checkUserActive(),
+    getServerTime: getServerTime(),
     adoptGuestData: adoptGuestData(dependencies),
     withdrawConsent: withdrawConsent(dependencies),
     deleteAccount: deleteAccount(dependencies),

@@ -10,7 +10,7 @@ import { StatePanel } from '@/components/StatePanel';
 import { StatusPill } from '@/components/StatusPill';
 import type { SupportThread } from '@/domain/chat/chat';
 import { useInbox } from '@/hooks/chat/useInbox';
-import { useNow } from '@/hooks/team/useNow';
+import { useServerNow } from '@/hooks/useServerNow';
 import { useSession } from '@/hooks/useSession';
 
 import { FailedReplyNotices } from './FailedReplyNotices';
@@ -59,7 +59,7 @@ export function InboxPane(): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('open');
   const threads = useInbox(filter === 'resolved');
-  const now = useNow();
+  const now = useServerNow();
   return (
     <LiveList
       live={threads}

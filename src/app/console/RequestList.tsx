@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { LiveList } from '@/components/LiveList';
 import type { QueuedRequest } from '@/domain/console/delivery';
-import { useNow } from '@/hooks/team/useNow';
+import { useServerNow } from '@/hooks/useServerNow';
 import type { Paged } from '@/types/live';
 
 import { QueueCard } from './QueueCard';
@@ -15,7 +15,7 @@ interface RequestListProps {
 }
 
 export function RequestList(list: RequestListProps): ReactElement {
-  const now = useNow();
+  const now = useServerNow();
   const [deciding, setDeciding] = useState<Deciding | null>(null);
   // A slow reply to a sheet that was closed must not close the next one.
   const close = (): void => setDeciding((open) => (open === deciding ? null : open));

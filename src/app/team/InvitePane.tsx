@@ -11,9 +11,9 @@ import { InvitationQr } from '@/components/team/InvitationQr';
 import type { Invitation } from '@/domain/team/invitation';
 import type { User } from '@/domain/user';
 import { useInvitations, useInvitationSharing, useRevocation } from '@/hooks/team/useInvitations';
-import { useNow } from '@/hooks/team/useNow';
 import { useHandOff } from '@/hooks/useHandOff';
 import { useLocale } from '@/hooks/useLocale';
+import { useServerNow } from '@/hooks/useServerNow';
 
 import { Sheet } from '../shell/Sheet';
 import { InviteCard } from './InviteCard';
@@ -28,7 +28,7 @@ export function InvitePane({ user }: InvitePaneProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const locale = useLocale();
-  const now = useNow();
+  const now = useServerNow();
   const { copy } = useHandOff();
   const invitations = useInvitations(user.id);
   const share = useInvitationSharing();

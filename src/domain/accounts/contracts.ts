@@ -40,6 +40,7 @@ export interface AccountCallables {
     output: { token: string; user: Account };
   };
   checkUserActive: { input: InferType<typeof uidSchema>; output: { isActive: boolean } };
+  getServerTime: { input: object; output: { now: number } };
   adoptGuestData: { input: object; output: null };
   withdrawConsent: { input: InferType<typeof withdrawConsentSchema>; output: null };
   deleteAccount: { input: InferType<typeof deleteAccountSchema>; output: null };
