@@ -23,6 +23,10 @@ service cloud.firestore {
         && get(/databases/$(database)/documents/users/$(request.auth.uid)).data.role == 'support';
     }
 
+    function hasPhone(phone) {
+      return isPartner() && phone == get(/databases/$(database)/documents/users/$(request.auth.uid)).data.phone;
+    }
+
     function changesOnly(fields) {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
@@ -48,7 +52,7 @@ service cloud.firestore {
     }
 
     match /consents/{id} {
-      allow read: if isUser(resource.data.subject) || isSupport();
+      allow read: if isUser(resource.data.subject) || isSupport() || hasPhone(resource.data.subject);
     }
 
     match /consentStates/{uid} {
@@ -188,8 +192,7 @@ service cloud.firestore {
 
     // Holds the person's phone, so their sponsor cannot read it.
     match /sponsorships/{id} {
-      allow read: if isPartner()
-        && resource.data.phone == get(/databases/$(database)/documents/users/$(request.auth.uid)).data.phone;
+      allow read: if hasPhone(resource.data.phone);
     }
 
     match /centres/{id} {

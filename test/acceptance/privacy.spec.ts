@@ -2,6 +2,7 @@ import { sampleSettings } from '../../dev/settings';
 import { erasePhone } from '../../functions/src/privacy/erasePhone';
 import { textsStoredIn } from '../support/chat';
 import { bubble, composer, openSupportChat, write } from '../support/chatScreens';
+import { storeAttestedConsent } from '../support/consent';
 import { documentsWith } from '../support/database';
 import { expect, test } from '../support/phone';
 import { agreeAndSubmit, fillApplicant, openRequestForm } from '../support/registration';
@@ -46,6 +47,18 @@ test('after sign-out the next person sees nothing of the first, and sends nothin
   await write(phone, 'Hello from the next');
   await expect(page.getByRole('article')).toHaveText([/Hello from the next.*(Sent|Read)/]);
   expect(await textsStoredIn(`support-${account.uid}`)).toEqual(['Private and delivered']);
+});
+
+test('the history shows a consent that a partner attested for the account’s phone', async ({ openPhone }) => {
+  const account = await makeAccount();
+  await storeAttestedConsent(account.phone);
+  const phone = await openPhone({ account });
+  await openProfile(phone);
+  await phone.button(/^Consent/).click();
+  await phone.tab('History').click();
+  await expect(phone.page.getByRole('group', { name: 'First-line registration' })).toContainText(
+    'A partner confirmed that you agreed',
+  );
 });
 
 test('a withdrawal shows in the history, and the person’s other device asks again', async ({ openPhone }) => {

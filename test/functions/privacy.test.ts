@@ -220,6 +220,19 @@ test('withdrawal erases a request that the account’s phone sent from the web p
   ]);
 });
 
+test('withdrawal erases the request that a sponsor made for the account’s phone, and is recorded', async () => {
+  const [sponsor, phone] = [await makeAccount(), freshPhone()];
+  await call('registerToFirstLine', sponsor, requestInput({ phone }));
+  const candidate = await makeAccount({ phone });
+
+  await call('withdrawConsent', candidate, { locale: 'ru' });
+
+  expect(await allIn('registrationRequests')).toMatchObject([
+    { status: 'withdrawn', applicantName: '', phone: '' },
+  ]);
+  expect(await documentsWith('consents', 'action', 'withdraw')).toMatchObject([{ subject: candidate.uid }]);
+});
+
 test.each([
   ['withdrawConsent', { locale: 'ru' }],
   ['deleteAccount', CONFIRMED],

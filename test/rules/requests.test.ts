@@ -37,6 +37,18 @@ describeMatrix('consents', {
   may: { get: ['guest', 'support'], list: ['guest', 'support'], listAll: ['support'] },
 });
 
+describeMatrix('consents stored under a phone', {
+  path: 'consents/one',
+  data: { subject: '+79170000000', action: 'grant', attestedBy: 'partner' },
+  beside: {
+    'users/otherPartner': { role: 'partner', phone: '+79170000000' },
+    'users/partner': { role: 'partner', phone: '+79170000001' },
+  },
+  filter: [where('subject', 'in', ['otherPartner', '+79170000000'])],
+  update: { action: 'withdraw' },
+  may: { get: ['otherPartner', 'support'], list: ['otherPartner', 'support'], listAll: ['support'] },
+});
+
 describeMatrix('consentStates', {
   path: 'consentStates/guest',
   data: { purposes: {} },

@@ -1,3 +1,4 @@
+import { storeAttestedConsent } from '../support/consent';
 import { otherCode } from '../support/inbox';
 import { expect } from '../support/phone';
 import { agreeAndSubmit, fillApplicant, openRequestForm } from '../support/registration';
@@ -68,7 +69,8 @@ tour('profile', async ({ open, shoot }) => {
 });
 
 tour('consent', async ({ open, shoot }) => {
-  const phone = await open({ account: await makeAccount() });
+  const account = await makeAccount();
+  const phone = await open({ account });
   const { page, button, tab, text, t } = phone;
   const openConsent = async () => {
     await openProfile(phone);
@@ -80,6 +82,7 @@ tour('consent', async ({ open, shoot }) => {
   await expect(text(t('accounts.consent.empty.title'))).toBeVisible();
   await shoot(phone, '1-empty');
 
+  await storeAttestedConsent(account.phone);
   await page.reload();
   await openRequestForm(phone);
   await fillApplicant(phone);

@@ -8,8 +8,8 @@ import type { PersonalDataKeeper } from '../common/personalData';
 /** Null would read as the candidate's own tick. */
 const DELETED_PARTNER = 'deleted';
 
-export const consentsOf = (subject: string): Query =>
-  db().collection('consents').where('subject', '==', subject);
+export const consentsOf = (...subjects: string[]): Query =>
+  db().collection('consents').where('subject', 'in', subjects);
 
 export const stateOf = (uid: string): DocumentReference => db().doc(`consentStates/${uid}`);
 

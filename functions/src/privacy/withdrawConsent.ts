@@ -1,7 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { withdrawConsentSchema } from '@/domain/accounts/contracts';
-import { CONSENT_VERSION } from '@/domain/consent/consent';
+import { CONSENT_VERSION, getConsentSubjects } from '@/domain/consent/consent';
 import type { Locale } from '@/domain/locale';
 
 import { moveGuests } from '../accounts/moveGuests';
@@ -12,9 +12,15 @@ import { consentsOf, stateOf } from '../consent/personalData';
 import { keepers } from './keepers';
 
 /** Adds nothing when there was nothing to withdraw, as on a repeat. */
-function recordWithdrawal(uid: string, locale: Locale, stood: boolean): Promise<void> {
+function recordWithdrawal(
+  uid: string,
+  phone: string | undefined,
+  locale: Locale,
+  stood: boolean,
+): Promise<void> {
+  const history = consentsOf(...getConsentSubjects(uid, phone));
   return db().runTransaction(async (transaction) => {
-    const [latest] = (await transaction.get(consentsOf(uid).orderBy('at', 'desc').limit(1))).docs;
+    const [latest] = (await transaction.get(history.orderBy('at', 'desc').limit(1))).docs;
     if (!stood && latest?.get('action') !== 'grant') return;
     transaction.create(db().collection('consents').doc(), {
       subject: uid,
@@ -35,12 +41,12 @@ export const withdrawConsent = ({ settings: { team } }: Dependencies): Callable<
     name: 'withdrawConsent',
     access: 'session',
     schema: withdrawConsentSchema,
-    handle: async ({ locale }, { uid }) => {
+    handle: async ({ locale }, { uid, user }) => {
       await moveGuests(team, uid);
       const stood = Object.keys((await stateOf(uid).get()).get('purposes') ?? {}).length > 0;
       for (const keeper of keepers(team)) await keeper.withdrawConsent?.(uid);
       // Last, so that after a crash the history still offers Withdraw.
-      await recordWithdrawal(uid, locale, stood);
+      await recordWithdrawal(uid, user?.phone, locale, stood);
       return null;
     },
   });

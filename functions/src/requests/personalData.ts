@@ -18,13 +18,13 @@ const BLANK_FIELDS = {
   delivery: null,
 };
 
-/** Requests from the web page have no `submittedBy`, so they are matched by the account's verified phone. */
-async function eraseWebPageRequests(team: Team, uid: string): Promise<void> {
+/** A request from the web page or from a sponsor lacks the applicant's uid, so it is matched by the verified phone. */
+async function eraseRequestsByVerifiedPhone(team: Team, uid: string): Promise<void> {
   const user = await findUser(uid);
   if (!user) return;
   await changeEach(queryRequestsByPhone(user.phone), (batch, request) => {
-    const isFromWebPage = request.get('submittedBy') === null && request.get('kind') !== 'firstLine';
-    if (isFromWebPage) batch.update(request.ref, buildErasureUpdate(team, request, BLANK_FIELDS));
+    const lacksApplicantUid = request.get('submittedBy') === null || request.get('kind') === 'firstLine';
+    if (lacksApplicantUid) batch.update(request.ref, buildErasureUpdate(team, request, BLANK_FIELDS));
   });
 }
 
@@ -38,7 +38,7 @@ export function requestKeeper(team: Team): PersonalDataKeeper {
     ...own,
     withdrawConsent: async (uid) => {
       await own.withdrawConsent?.(uid);
-      await eraseWebPageRequests(team, uid);
+      await eraseRequestsByVerifiedPhone(team, uid);
     },
     deleteAccount: async (uid) => {
       await own.deleteAccount?.(uid);

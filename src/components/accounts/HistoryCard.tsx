@@ -16,7 +16,7 @@ interface HistoryCardProps {
 
 export function HistoryCard({ entry, locale }: HistoryCardProps): ReactElement {
   const { t } = useTranslation();
-  const { action, purpose, version, at, unsent } = entry;
+  const { action, purpose, version, at, attestedBy, unsent } = entry;
   const language = t(`accounts.consent.languages.${entry.locale}`);
   return (
     <Card
@@ -32,6 +32,7 @@ export function HistoryCard({ entry, locale }: HistoryCardProps): ReactElement {
         facts={[
           ['time-outline', formatMoment(at, locale)],
           ['document-text-outline', `${t('consent.version', { version })}, ${language}`],
+          ['people-outline', attestedBy && t('accounts.consent.attested')],
           ['cloud-offline-outline', unsent && t('accounts.consent.unsent')],
         ]}
       />

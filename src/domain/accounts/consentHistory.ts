@@ -3,7 +3,7 @@ import type { ConsentEvent, ConsentState, ContactConsent } from '../consent/cons
 /** A line of a person's own history. */
 export interface HistoryEntry extends Pick<
   ConsentEvent,
-  'id' | 'action' | 'purpose' | 'version' | 'locale' | 'at'
+  'id' | 'action' | 'purpose' | 'version' | 'locale' | 'at' | 'attestedBy'
 > {
   /** Logged on the device, and not yet on the server. */
   unsent?: boolean;
@@ -22,6 +22,7 @@ export function joinHistory(unsent: ContactConsent[], recorded: HistoryEntry[]):
       version: consentVersion,
       locale,
       at: agreedAt,
+      attestedBy: null,
       unsent: true,
     }));
   return [...waiting.reverse(), ...recorded];

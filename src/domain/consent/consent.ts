@@ -41,3 +41,8 @@ export interface ContactConsent {
   locale: Locale;
   agreedAt: number;
 }
+
+/** The values of `ConsentEvent.subject` that belong to one person. A guest has no verified phone. */
+export function getConsentSubjects(uid: string, verifiedPhone: string | undefined): string[] {
+  return verifiedPhone ? [uid, verifiedPhone] : [uid];
+}

@@ -6,6 +6,7 @@ import {
   joinHistory,
   standingOf,
 } from '@/domain/accounts/consentHistory';
+import { getConsentSubjects } from '@/domain/consent/consent';
 import { watchConsentHistory, watchConsentState, withdrawConsent } from '@/services/accounts/ownConsent';
 import { consentStore } from '@/stores/consent';
 import type { Paged } from '@/types/live';
@@ -27,7 +28,10 @@ export function useOwnConsent(): OwnConsent {
   const locale = useLocale();
   const { uid, user } = useSession();
   const unsent = consentStore((device) => device.unsent);
-  const recorded = usePaged(['consentHistory'], uid ? (count) => watchConsentHistory(uid, count) : null);
+  const recorded = usePaged(
+    ['consentHistory'],
+    uid ? (count) => watchConsentHistory(getConsentSubjects(uid, user?.phone), count) : null,
+  );
   const state = useLive(['consentState'], uid ? watchConsentState(uid) : null);
   const entries = recorded.data || unsent.length > 0 ? joinHistory(unsent, recorded.data ?? []) : undefined;
 

@@ -82,6 +82,7 @@ export const accounts = {
       supportCall: 'Call to support',
       supportChat: 'Support chat',
     },
+    attested: 'A partner confirmed that you agreed',
     everyPurpose: 'All consent',
     actions: { grant: 'Given', withdraw: 'Withdrawn' },
     languages: { ru: 'in Russian', en: 'in English' },
@@ -92,7 +93,7 @@ export const accounts = {
       title: 'Withdraw consent?',
       text: 'Your pending requests and offices will be withdrawn. The personal data in your requests and your support chat will be erased for good.',
       account:
-        'Your account, your business chats and the requests you made for others stay. You can delete the account in Profile.',
+        'This includes a request that a partner made for you. Your account, your business chats and the requests you made for others stay. You can delete the account in Profile.',
       action: 'Withdraw',
     },
     done: 'Consent withdrawn',

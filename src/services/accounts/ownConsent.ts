@@ -17,9 +17,9 @@ import { sendLoggedConsents } from '../consent';
 import { collectionAt, documentAt, entityOrNull, watchDocument, watchQuery, writeNow } from '../documents';
 import { changeSession, ensureSession } from '../session';
 
-export const watchConsentHistory = (uid: string, count: number): Watch<ConsentEvent[]> =>
+export const watchConsentHistory = (subjects: string[], count: number): Watch<ConsentEvent[]> =>
   watchQuery(() =>
-    query(collectionAt('consents'), where('subject', '==', uid), orderBy('at', 'desc'), limit(count)),
+    query(collectionAt('consents'), where('subject', 'in', subjects), orderBy('at', 'desc'), limit(count)),
   );
 
 export const watchConsentState = (uid: string): Watch<ConsentState | null> =>
