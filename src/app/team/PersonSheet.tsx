@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Facts } from '@/components/Facts';
 import { Notice } from '@/components/Notice';
 import { STAGE_TONES } from '@/components/team/stageTones';
+import { settings } from '@/config/settings';
 import type { FirstLinePerson } from '@/domain/team/firstLine';
 import { usePersonRemoval } from '@/hooks/team/useFirstLine';
 import { useLocale } from '@/hooks/useLocale';
@@ -23,6 +24,7 @@ export function PersonSheet({ person, onClose }: PersonSheetProps): ReactElement
   const { t } = useTranslation();
   const locale = useLocale();
   const removal = usePersonRemoval(person);
+  const period = t('consent.days', { count: settings.team.retentionDays });
   return (
     <Sheet title={name} onClose={onClose}>
       <Facts
@@ -34,7 +36,7 @@ export function PersonSheet({ person, onClose }: PersonSheetProps): ReactElement
       <Notice
         tone={STAGE_TONES[status]}
         title={t(`team.firstLine.status.${status}`)}
-        text={t(`team.firstLine.meaning.${status}`)}
+        text={t(`team.firstLine.meaning.${status}`, { period })}
       />
       {status !== 'pending' && (
         <Button look="caution" label={t('team.firstLine.remove')} busy={removal.busy} onPress={removal.run} />

@@ -98,7 +98,7 @@ export const team = {
     meaning: {
       pending: 'Support is working on the request. The status changes here as soon as it is decided.',
       registered:
-        'To add this person to your chats, ask them to sign in to Zveno with the phone from their request and confirm you as their sponsor.',
+        'To add this person to your chats, ask them to sign in to Zveno with the phone from their request and confirm you as their sponsor. Otherwise they leave this list {{period}} after registration, when their request is deleted.',
       joined: 'This person has confirmed you as their sponsor. You can add them to business chats.',
       rejected: 'Support could not register this person. A new request can be sent at any time.',
     },
