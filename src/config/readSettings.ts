@@ -35,13 +35,13 @@ const schema = object({
   ZVENO_FUNCTIONS_REGION: string().trim().default('europe-west1'),
   ZVENO_APP_ID: needed.matches(/^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/i),
   ZVENO_LINK_HOST: needed.matches(/^[a-z0-9-]+(\.[a-z0-9-]+)+$/i),
-  ZVENO_MAIL_FROM: optional,
-  ZVENO_APPLE_TEAM_ID: optional,
-  ZVENO_ANDROID_CERT_SHA256: optional,
-  ZVENO_MAPBOX_TOKEN: optional,
-  ZVENO_NOMINATIM_URL: optional,
-  ZVENO_SENTRY_DSN: optional,
-  ZVENO_EAS_PROJECT_ID: optional,
+  ZVENO_MAIL_FROM: optional.matches(/[^\s<]@\S+\.\S/),
+  ZVENO_APPLE_TEAM_ID: optional.matches(/^[A-Z\d]{10}$/),
+  ZVENO_ANDROID_CERT_SHA256: optional.matches(/^([\dA-F]{2}(:[\dA-F]{2}){31}([\s,;]+|$))+$/i),
+  ZVENO_MAPBOX_TOKEN: optional.matches(/^pk\.\S+$/),
+  ZVENO_NOMINATIM_URL: optional.matches(/^https?:\/\/\S+$/i),
+  ZVENO_SENTRY_DSN: optional.matches(/^https?:\/\/\S+@\S+\/\d+$/i),
+  ZVENO_EAS_PROJECT_ID: optional.matches(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i),
 });
 
 type Environment = Record<string, string | undefined>;

@@ -23,6 +23,27 @@ test('a build stops, naming each setting that is missing or wrong', () => {
   }
 });
 
+const FINGERPRINT = Array(32).fill('A1').join(':');
+
+describe.each([
+  ['ZVENO_MAIL_FROM', 'Команда <help@example.org>', 'Команда'],
+  ['ZVENO_MAIL_FROM', 'help@example.org', 'help@example'],
+  ['ZVENO_APPLE_TEAM_ID', 'A1B2C3D4E5', 'A1B2C3D4E5.org.example.zveno'],
+  ['ZVENO_ANDROID_CERT_SHA256', `${FINGERPRINT}, ${FINGERPRINT.toLowerCase()}`, FINGERPRINT.slice(0, 59)],
+  ['ZVENO_MAPBOX_TOKEN', 'pk.public', 'sk.secret'],
+  ['ZVENO_NOMINATIM_URL', 'http://geo.example.org:8080/osm/', 'geo.example.org'],
+  ['ZVENO_SENTRY_DSN', 'https://key@sentry.example.org/7', 'https://sentry.example.org/projects/zveno'],
+  ['ZVENO_EAS_PROJECT_ID', '3f2b8c1e-5d4a-4b6f-9c7e-1a2b3c4d5e6f', '@team/zveno'],
+])('%s', (name, valid, invalid) => {
+  test(`accepts ${valid}`, () => {
+    expect(Object.values(readSettings({ ...example, [name]: ` ${valid} ` }))).toContain(valid);
+  });
+
+  test(`rejects ${invalid}`, () => {
+    expect(() => readSettings({ ...example, [name]: invalid })).toThrow(`${name} cannot be`);
+  });
+});
+
 test('.env.example lists every setting that is read', () => {
   const read = new Set(readFileSync('src/config/readSettings.ts', 'utf8').match(/ZVENO_\w+/g));
   expect(Object.keys(example).sort()).toEqual([...read].sort());
@@ -36,8 +57,8 @@ test('one host setting gives the links and both platforms’ app links', () => {
   expect(android.intentFilters).toMatchObject([{ autoVerify: true, data: [{ host: 'go.example.org' }] }]);
 });
 
-test.each(['Camera', 'Microphone', 'PhotoLibrary'])(
-  'iOS has the %s text that a site’s upload field needs, in both languages',
+test.each(['Camera', 'Microphone', 'PhotoLibrary', 'PhotoLibraryAdd'])(
+  'iOS has the %s text that the web view needs, in both languages',
   (name) => {
     const { ios, locales } = describeApp(readSettings(example), '.');
     const key = `NS${name}UsageDescription`;
@@ -75,6 +96,7 @@ describe('the config that Expo resolves for a build', () => {
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSMicrophoneUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });

@@ -6,4 +6,6 @@ export const permissions: Translated<typeof english.permissions> = {
   NSCameraUsageDescription: 'Камера нужна, чтобы прикрепить фото на сайте компании.',
   NSMicrophoneUsageDescription: 'Микрофон нужен, чтобы прикрепить видео на сайте компании.',
   NSPhotoLibraryUsageDescription: 'Доступ к фото нужен, чтобы прикрепить снимок на сайте компании.',
+  NSPhotoLibraryAddUsageDescription:
+    'Доступ нужен, чтобы сохранить в «Фото» изображение, выбранное на сайте компании.',
 };
