@@ -12,6 +12,12 @@ import { useSession } from './useSession';
 /** After this long without an answer, Firebase counts as unreachable. */
 const SILENCE = 10 * SECOND;
 
+/** Identifies a listener and its cached value. One that the rules ended stays ended, so a new role needs a new one. */
+export function useLiveSubject(key: readonly unknown[]): string {
+  const { uid, user } = useSession();
+  return hashKey([uid, user?.role, ...key]);
+}
+
 /**
  * Listens for as long as the component is mounted. `key` must hold everything that `watch` depends on.
  * With a null `watch` nothing is asked, and the data is `unasked`. Without `merge`, a snapshot replaces the data.
@@ -22,11 +28,9 @@ export function useLive<Value>(
   unasked?: Value,
   merge?: (previous: Value, snapshot: Value) => Value,
 ): Live<Value> {
-  const { uid, user } = useSession();
   const online = useOnline();
   const asked = watch !== null;
-  // A listener that the rules ended stays ended, so another person or role starts a new one.
-  const subject = hashKey([uid, user?.role, asked, ...key]);
+  const subject = useLiveSubject(asked ? key : []);
   const [attempt, setAttempt] = useState(0);
   const run = `${attempt} ${subject}`;
   const [heard, setHeard] = useState<{ subject: string; value: Value } | null>(null);

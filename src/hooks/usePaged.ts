@@ -1,10 +1,9 @@
-import { hashKey } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
+import { queryClient } from '@/services/queryClient';
 import type { Paged, Watch } from '@/types/live';
 
-import { useLive } from './useLive';
-import { useSession } from './useSession';
+import { useLive, useLiveSubject } from './useLive';
 
 export const PAGE_SIZE = 30;
 const NOTHING: never[] = [];
@@ -16,7 +15,7 @@ export function usePaged<Item>(
   pageSize: number = PAGE_SIZE,
   merge?: (previous: Item[], snapshot: Item[], limit: number) => Item[],
 ): Paged<Item> {
-  const list = hashKey([useSession().uid, ...key]);
+  const list = useLiveSubject(watchFirst ? [...key, pageSize] : []);
   const [widened, setWidened] = useState<{ list: string; count: number; shown: Item[] } | null>(null);
   const { count, shown } = widened?.list === list ? widened : { count: pageSize, shown: undefined };
   const live = useLive<Item[]>(
@@ -26,6 +25,10 @@ export function usePaged<Item>(
     merge && ((previous, snapshot) => merge(previous, snapshot, count)),
   );
   const { data } = live;
+  // A reopened list starts from the cached first page, whose own listener has stopped.
+  useEffect(() => {
+    if (data && count > pageSize) queryClient.setQueryData([list], data.slice(0, pageSize));
+  }, [count, data, list, pageSize]);
   const isFull = data !== undefined && data.length >= count;
   const loadMore = useCallback(() => {
     if (isFull) setWidened({ list, count: data.length + pageSize, shown: data });

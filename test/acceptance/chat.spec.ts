@@ -14,6 +14,7 @@ import {
   openInbox,
   openSupportChat,
   press,
+  scrollBackTo,
   write,
 } from '../support/chatScreens';
 import { expect, test } from '../support/phone';
@@ -47,10 +48,7 @@ test('a long chat opens at its end and pages back; links open, text copies, and 
     .poll(async () => (await markersOf(chatId).doc(account.uid).get()).get('readAt').toMillis())
     .toBe((await storedChat(chatId)).lastMessage.sentAt);
   await expect(bubble(phone, 'Line 6.')).toBeInViewport({ ratio: 1 });
-  await expect(async () => {
-    await page.mouse.wheel(0, -800);
-    await expect(bubble(phone, 'Line 0.')).toBeInViewport({ timeout: 500 });
-  }).toPass({ intervals: [0], timeout: 30_000 });
+  await scrollBackTo(phone, 'Line 0.');
   await write(phone, 'Back at the end');
   await expect(bubble(phone, 'Back at the end')).toBeInViewport({ ratio: 1 });
 
@@ -89,11 +87,28 @@ test('an open chat follows more than a page of new messages, and still pages bac
     await storeLines(chatId, [['agent', `New ${index}.`, 0]]);
     await expect(bubble(phone, `New ${index}.`)).toBeInViewport({ ratio: 1 });
   }
-  await phone.page.mouse.move(100, 300);
-  await expect(async () => {
-    await phone.page.mouse.wheel(0, -800);
-    await expect(bubble(phone, 'Old 0.')).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0], timeout: 30_000 });
+  await scrollBackTo(phone, 'Old 0.');
+});
+
+test('a message sent after paging back is there when the chat is reopened offline', async ({ openPhone }) => {
+  const account = await makeAccount();
+  await storeThread(
+    account,
+    Array.from({ length: 34 }, (_, index): SampleLine => [account.uid, `Old ${index}.`, 100 - index]),
+  );
+  const phone = await openPhone({ account });
+  await openSupportChat(phone);
+  await scrollBackTo(phone, 'Old 0.');
+  await write(phone, 'After paging');
+  await expect(bubble(phone, 'After paging')).toContainText('Sent');
+  await storeLines(supportThreadId(account.uid), [['agent', 'Reply', 0]]);
+  await expect(bubble(phone, 'Reply')).toBeVisible();
+  await press(phone, 'Back');
+
+  await phone.setOffline(true);
+  await openSupportChat(phone, { agree: false });
+
+  await expect(bubble(phone, 'After paging')).toBeVisible();
 });
 
 test('after midnight, the next message turns an open chat’s Today into Yesterday', async ({ openPhone }) => {

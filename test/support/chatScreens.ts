@@ -17,6 +17,14 @@ export async function openSupportChat(phone: Phone, { agree = true } = {}) {
   if (agree) await press(phone, phone.t('consent.agree.supportChat'));
 }
 
+export async function scrollBackTo(phone: Phone, text: string) {
+  await phone.page.mouse.move(100, 300);
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, -800);
+    await expect(bubble(phone, text)).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+}
+
 export async function openInbox({ button, tab, t }: Phone) {
   await button(t('home.console.title')).click();
   await tab(t('home.console.sections.chats')).click();
