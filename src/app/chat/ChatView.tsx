@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Composer } from '@/components/chat/Composer';
 import { useParts } from '@/contexts/PartsContext';
 import { useMessageDraft } from '@/hooks/chat/useMessageDraft';
+import { useSession } from '@/hooks/useSession';
 
 import { ChatHistory, type ChatHistoryProps } from './ChatHistory';
 
@@ -24,9 +25,10 @@ function DraftComposer({ address, tool }: Pick<ChatViewProps, 'address' | 'tool'
  */
 export function ChatView({ gate, tool, ...historyProps }: ChatViewProps): ReactElement {
   const { KeyboardAvoidingContainer } = useParts();
+  const { user } = useSession();
   return (
     <KeyboardAvoidingContainer style={styles.container}>
-      <ChatHistory {...historyProps} />
+      <ChatHistory key={user?.id} {...historyProps} />
       {gate || <DraftComposer address={historyProps.address} tool={tool} />}
     </KeyboardAvoidingContainer>
   );

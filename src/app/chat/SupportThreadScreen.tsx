@@ -53,13 +53,15 @@ export function SupportThreadScreen({ navigation, route }: ScreenProps<'SupportT
       <Screen title={t('chat.support.title')} layout="bare" offlineText={null}>
         <ChatView
           address={chatId}
+          // The cache may still hold the erased messages.
+          senderIds={[]}
           empty={gone}
           gate={<Notice title={t('chat.inbox.gone.title')} text={t('chat.inbox.gone.text')} />}
         />
       </Screen>
     );
   }
-  if (thread === null || live.status === 'error' || live.status === 'offline') {
+  if (thread === null || live.error) {
     return (
       <Screen title={t('chat.support.title')}>{thread === null ? gone : <Awaiting live={live} />}</Screen>
     );

@@ -10,7 +10,7 @@ import { PAGE_SIZE, usePaged } from '../usePaged';
 interface MessageHistory {
   /** Newest first. */
   history: Paged<Message>;
-  /** The newest `sentAt` in the first server snapshot, and Infinity until then. The device clock may be wrong. */
+  /** The newest `sentAt` in the first non-empty server snapshot, and Infinity until then. */
   newestAtOpening: number;
 }
 
@@ -20,7 +20,7 @@ export function useMessageHistory(chatId: string | null): MessageHistory {
     (id: string, count: number): Watch<Message[]> =>
     (onValue, onError) =>
       watchMessages(id, count)((messages) => {
-        setNewestAtOpening((known) => known ?? messages[0]?.sentAt ?? 0);
+        setNewestAtOpening((known) => known ?? messages[0]?.sentAt ?? null);
         onValue(messages);
       }, onError);
   const history = usePaged(
