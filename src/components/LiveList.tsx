@@ -67,6 +67,8 @@ export function LiveList<Item extends { id: string }>(props: LiveListProps<Item>
       onEndReached={paged?.loadMore}
       // A new first item should come into view, not be added above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      // Lets a keyboard scroll a list whose cards hold no controls.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
