@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
   },
   tall: { flexGrow: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
 });
