@@ -22,7 +22,8 @@ export function useServerNow(): number {
   const [deviceNow, setDeviceNow] = useState(Date.now);
   useOnReconnect(() => {
     setDeviceNow(Date.now());
-    void refetch();
+    // Every mounted list runs this, and they share one request.
+    void refetch({ cancelRefetch: false });
   });
   useEffect(() => {
     const timer = setInterval(() => setDeviceNow(Date.now()), MINUTE);

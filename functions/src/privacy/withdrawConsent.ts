@@ -1,4 +1,4 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { type Query, Timestamp } from 'firebase-admin/firestore';
 
 import { withdrawConsentSchema } from '@/domain/accounts/contracts';
 import { CONSENT_VERSION, getConsentSubjects } from '@/domain/consent/consent';
@@ -12,13 +12,7 @@ import { consentsOf, stateOf } from '../consent/personalData';
 import { keepers } from './keepers';
 
 /** Adds nothing when there was nothing to withdraw, as on a repeat. */
-function recordWithdrawal(
-  uid: string,
-  phone: string | undefined,
-  locale: Locale,
-  stood: boolean,
-): Promise<void> {
-  const history = consentsOf(...getConsentSubjects(uid, phone));
+function recordWithdrawal(uid: string, history: Query, locale: Locale, stood: boolean): Promise<void> {
   return db().runTransaction(async (transaction) => {
     const [latest] = (await transaction.get(history.orderBy('at', 'desc').limit(1))).docs;
     if (!stood && latest?.get('action') !== 'grant') return;
@@ -45,8 +39,9 @@ export const withdrawConsent = ({ settings: { team } }: Dependencies): Callable<
       await moveGuests(team, uid);
       const stood = Object.keys((await stateOf(uid).get()).get('purposes') ?? {}).length > 0;
       for (const keeper of keepers(team)) await keeper.withdrawConsent?.(uid);
+      const history = consentsOf(...getConsentSubjects(uid, user?.phone));
       // Last, so that after a crash the history still offers Withdraw.
-      await recordWithdrawal(uid, user?.phone, locale, stood);
+      await recordWithdrawal(uid, history, locale, stood);
       return null;
     },
   });

@@ -68,7 +68,7 @@ async function sendAs(uid: string, message: Outgoing, isStillQueued: () => boole
   const create = (options: { readFirst: boolean }): Promise<void> =>
     createMessage(message, uid, isStillQueued, options);
 
-  // Skipping the read saves a round trip. A retry does not, or an outage would leave a commit in flight for each.
+  // Skipping the read saves a round trip. A retry reads, or an outage would leave a commit in flight for each.
   const isJustQueued = Date.now() - message.queuedAt < pauseAfter(1);
   if (isJustQueued && (await isAllowed(create({ readFirst: false })))) return;
   if (await isAllowed(create({ readFirst: true }))) return;
