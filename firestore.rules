@@ -133,15 +133,25 @@ service cloud.firestore {
       allow update: if ownsChat() && changesOnly(['title']) && isTextUpTo(request.resource.data.title, 80);
       allow delete: if ownsChat();
 
+      // Takes a failed message's id, so that a commit of it which is still in flight is refused.
+      function isTombstone(data) {
+        return data.keys().hasOnly(['senderId', 'fromSupport']);
+      }
+
+      function isNewMessage(data) {
+        return data.keys().hasOnly(['senderId', 'fromSupport', 'text', 'sentAt'])
+          && data.sentAt == request.time
+          && isTextUpTo(data.text, 2000);
+      }
+
       match /messages/{clientId} {
         allow read: if readsChat();
         allow create: if takesPart()
           && (!isOwnThread() || agreedToChat())
-          && request.resource.data.keys().hasOnly(['senderId', 'fromSupport', 'text', 'sentAt'])
           && isUser(request.resource.data.senderId)
           && request.resource.data.fromSupport == answersThread()
-          && request.resource.data.sentAt == request.time
-          && isTextUpTo(request.resource.data.text, 2000);
+          && (isTombstone(request.resource.data) || isNewMessage(request.resource.data));
+        allow delete: if isUser(resource.data.senderId) && isTombstone(resource.data);
       }
 
       function isValidMarkerWrite(uid) {

@@ -20,7 +20,7 @@ function overInitial<State extends object>(stored: unknown, initial: State): Sta
   return { ...initial, ...Object.fromEntries(sound) };
 }
 
-/** A store of plain data that outlasts the app. To change its shape, raise `version` and migrate. */
+/** A store of plain data that outlasts the app. To change or remove a field, raise `version` and migrate. */
 export function keep<State extends object>(name: string, version: number, initial: State): Kept<State> {
   const storage = createJSONStorage<State>(() => deviceStorage);
   const store = create<State>()(

@@ -1,13 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
 import { OWN_THREAD } from '@/domain/chat/chat';
-import { afterRetry, type Outgoing } from '@/domain/chat/outbox';
+import { afterRetry, type Outbox, type Outgoing } from '@/domain/chat/outbox';
 
 import { dropDraft } from './drafts';
 import { keep } from './keep';
 
-/** Messages that the server is not known to hold, oldest first. */
-export const outboxStore = keep<{ messages: Outgoing[] }>('outbox', 1, { messages: [] });
+export const outboxStore = keep<Outbox>('outbox', 1, { messages: [], unconfirmedIds: {} });
 
 export const messageDraftId = (address: string): string => `message.${address}`;
 

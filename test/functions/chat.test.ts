@@ -7,7 +7,7 @@ import { MAX_SAVED_REPLIES } from '@/domain/chat/savedReply';
 import { CONSENT_VERSION } from '@/domain/consent/consent';
 
 import { storeLines, storeThread } from '../../dev/seed/supportChats';
-import { chatAt, markersOf, savedReplies } from '../../functions/src/chat/documents';
+import { chatAt, markersOf, messagesOf, savedReplies } from '../../functions/src/chat/documents';
 import { chatKeeper } from '../../functions/src/chat/personalData';
 import { everythingInChats, storedChat, textsStoredIn } from '../support/chat';
 import { makeAccount, requestInput } from '../support/samples';
@@ -69,6 +69,15 @@ test('a thread’s summary follows its messages and markers, however often the t
     unreadByOwner: 1,
     names: { [agent.uid]: 'Ольга' },
   });
+});
+
+test('a tombstone leaves a thread’s summary unchanged', async () => {
+  const guest = makeGuest();
+  const chatId = await storeThread(guest, [[guest.uid, 'Hello', 5]]);
+  const expected = await storedChat(chatId);
+  await messagesOf(chatId).doc('tombstone').set({ senderId: guest.uid, fromSupport: false });
+  await fire('followMessages', chatId);
+  expect(await storedChat(chatId)).toEqual(expected);
 });
 
 test('the triggers leave the info chat alone', async () => {
@@ -159,6 +168,17 @@ test('at sign-in two threads become one, and the guest’s messages keep their i
   expect(await everythingInChats()).not.toContain(guest.uid);
 });
 
+test('at sign-in a guest’s tombstone does not overwrite the retried message', async () => {
+  const [guest, account] = [makeGuest(), await makeAccount()];
+  const chatId = await storeThread(account, [[account.uid, 'Retried', 0]]);
+  const { id } = (await storedChat(chatId)).lastMessage;
+  const guestChatId = await storeThread(guest, []);
+  await messagesOf(guestChatId).doc(id).set({ senderId: guest.uid, fromSupport: false });
+  await keeper.moveToAccount(guest.uid, account.uid);
+  expect(await textsStoredIn(chatId)).toEqual(['Retried']);
+  expect(await everythingInChats()).not.toContain(guest.uid);
+});
+
 test('a resolved thread moves to an account that had none, and stays resolved', async () => {
   const [guest, account, agent] = [makeGuest(), await makeAccount(), await makeAgent()];
   await resolve(
@@ -196,6 +216,7 @@ test('a deleted agent’s answers stay, with nothing that points to the agent', 
   ]);
   await resolve(agent, chatId);
   await call('saveReply', agent, { id: 'one', title: 'Hi', text: 'Hi' });
+  await messagesOf(chatId).doc('tombstone').set({ senderId: agent.uid, fromSupport: true });
   await keeper.deleteAccount(agent.uid);
   expect(await textsStoredIn(chatId)).toEqual(['Hello', 'Answer']);
   expect(await everythingInChats()).not.toMatch(new RegExp(`${agent.uid}|Ольга`));

@@ -29,6 +29,7 @@ const message = (senderId: string, more = {}) => ({
   sentAt: serverTimestamp(),
   ...more,
 });
+const tombstone = (senderId: string, fromSupport = false) => ({ senderId, fromSupport });
 const marker = (uid: string, at = 1000) => ({ uid, readAt: Timestamp.fromMillis(at) });
 const writes = (actor: Actor, path: string, data: object) => allowed(setDoc(doc(as(actor), path), data));
 
@@ -67,6 +68,23 @@ describeMatrix('a message in a business chat', {
   create: (actor) => message(actor),
   update: { text: 'Edited' },
   may: { get: MEMBERS, list: MEMBERS, create: MEMBERS },
+});
+
+describeMatrix('a tombstone in a support thread', {
+  path: `${THREAD}/messages/one`,
+  data: tombstone('guest'),
+  beside,
+  create: (actor) => tombstone(actor, actor !== 'guest'),
+  update: message('guest'),
+  may: { get: IN_THREAD, list: IN_THREAD, create: IN_THREAD, delete: ['guest'] },
+});
+
+describeMatrix('a tombstone in a business chat', {
+  path: `${CHAT}/messages/one`,
+  data: tombstone('otherPartner'),
+  beside,
+  update: message('otherPartner'),
+  may: { get: MEMBERS, list: MEMBERS, create: ['otherPartner'], delete: ['otherPartner'] },
 });
 
 describeMatrix('the message of a member who has been removed', {
@@ -122,6 +140,20 @@ test.each([
 });
 
 test.each([
+  ['text', { text: 'Hello' }],
+  ['time', { sentAt: serverTimestamp() }],
+  ['field of its own', { paid: true }],
+])('a tombstone with a %s is refused', async (_, fields) => {
+  await given(beside);
+  expect(await writes('guest', `${THREAD}/messages/one`, { ...tombstone('guest'), ...fields })).toBe(false);
+});
+
+test('a tombstone cannot replace a stored message', async () => {
+  await given({ ...beside, [`${THREAD}/messages/one`]: message('guest') });
+  expect(await writes('guest', `${THREAD}/messages/one`, tombstone('guest'))).toBe(false);
+});
+
+test.each([
   ['no consent', { [THREAD]: thread }],
   ['consent to a call alone', { [THREAD]: thread, ...consent({ supportCall: CONSENT_VERSION }) }],
   ['consent to an earlier text', { [THREAD]: thread, ...consent({ supportChat: CONSENT_VERSION - 1 }) }],
@@ -129,6 +161,7 @@ test.each([
 ])('no one writes to support with %s', async (_, documents) => {
   await given(documents);
   expect(await writes('guest', `${THREAD}/messages/one`, message('guest'))).toBe(false);
+  expect(await writes('guest', `${THREAD}/messages/one`, tombstone('guest'))).toBe(false);
 });
 
 test('an erased thread takes nothing from support, and others cannot tell that it is gone', async () => {

@@ -8,6 +8,7 @@ import { idempotencyKey } from '@/stores/drafts';
 import { keep } from '@/stores/keep';
 import { linksStore, storeLinks } from '@/stores/links';
 import { networkStore, onReconnect } from '@/stores/network';
+import { outboxStore } from '@/stores/outbox';
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(), getNetworkStateAsync: jest.fn() }));
 
@@ -57,6 +58,15 @@ describe('after every read at launch has failed', () => {
     store.reset();
     expect(await AsyncStorage.getItem('zveno.sample')).not.toContain('"a"');
   });
+});
+
+test('an outbox stored by 1.0.0 opens whole', async () => {
+  const messages = [
+    { clientId: 'a', address: 'support', text: 'Hello', queuedAt: 1, state: 'failed', refusal: null },
+  ];
+  await AsyncStorage.setItem('zveno.outbox', JSON.stringify({ version: 1, state: { messages } }));
+  await outboxStore.open();
+  expect(outboxStore.getState()).toEqual({ messages, unconfirmedIds: {} });
 });
 
 test('a submission keeps its key until its content changes', () => {

@@ -9,7 +9,7 @@ import { followSession } from '@/services/accounts/followSession';
 import { signOut } from '@/services/accounts/leave';
 import { backend, provideBackend } from '@/services/backend';
 import { call } from '@/services/call';
-import { deliver } from '@/services/chat/deliver';
+import { deliverMessage } from '@/services/chat/deliver';
 import { ensureSession } from '@/services/session';
 import { deviceStore } from '@/stores/device';
 import { sessionStore } from '@/stores/session';
@@ -101,7 +101,7 @@ test('a message queued during a 503 fails as an outage, so the outbox retries it
     state: 'queued',
     refusal: null,
   } as const;
-  await expect(deliver(message, () => true)).rejects.not.toBeInstanceOf(Refusal);
+  await expect(deliverMessage(message, () => true)).rejects.not.toBeInstanceOf(Refusal);
 });
 
 test('a session ends when the server reports its user as deleted', async () => {

@@ -57,7 +57,9 @@ export async function mergeThreads(guestUid: string, accountUid: string): Promis
   await handOverMarkers(guestUid, accountUid);
   await changeEach(messagesOf(supportThreadId(guestUid)), (batch, message) => {
     const sender = message.get('senderId') === guestUid && { senderId: accountUid };
-    batch.set(messagesOf(threadId).doc(message.id), { ...message.data(), ...sender });
+    // A tombstone has no `sentAt`. Copied, it could overwrite a retry of its message.
+    if (message.get('sentAt'))
+      batch.set(messagesOf(threadId).doc(message.id), { ...message.data(), ...sender });
     batch.delete(message.ref);
   });
   await refreshChat(threadId);

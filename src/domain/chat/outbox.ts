@@ -1,7 +1,7 @@
 import type { RefusalReason } from '../refusals';
 import { MINUTE, SECOND } from '../time';
 
-const LONGEST_PAUSE = 60 * SECOND;
+const MAX_RETRY_DELAY = 60 * SECOND;
 const GIVE_UP_AFTER = 10 * MINUTE;
 
 /** A message on the device. It names no sender: that is whoever holds the session when it is sent. */
@@ -17,9 +17,18 @@ export interface Outgoing {
   refusal: RefusalReason | null;
 }
 
+export type MessageKey = Pick<Outgoing, 'clientId' | 'address'>;
+
+export interface Outbox {
+  /** Messages that the server is not known to hold, oldest first. */
+  messages: Outgoing[];
+  /** By address, a failed message whose commit may still be in flight. It outlasts the message's deletion. */
+  unconfirmedIds: Record<string, string | undefined>;
+}
+
 /** 2, 4, 8, 16 seconds and on, up to a minute. */
-export function pauseAfter(failures: number): number {
-  return Math.min(2 ** failures * SECOND, LONGEST_PAUSE);
+export function getRetryDelay(failures: number): number {
+  return Math.min(2 ** failures * SECOND, MAX_RETRY_DELAY);
 }
 
 /** The oldest queued message of each chat. */

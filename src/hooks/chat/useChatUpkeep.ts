@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/Toasts';
 import { OWN_THREAD } from '@/domain/chat/chat';
-import { startCourier } from '@/domain/chat/courier';
 import type { Outgoing } from '@/domain/chat/outbox';
-import { deliver } from '@/services/chat/deliver';
+import { startOutboxWorker } from '@/domain/chat/outboxWorker';
+import { cancelDelivery, deliverMessage } from '@/services/chat/deliver';
 import { isChatOpen } from '@/services/chat/openChats';
 import { glanceStore } from '@/stores/glance';
 import { onReconnect } from '@/stores/network';
@@ -20,11 +20,11 @@ const countUnseenFailures = (messages: Outgoing[]): number =>
 export function useChatUpkeep(): void {
   const { t } = useTranslation();
   useEffect(() => {
-    const courier = startCourier(outboxStore, deliver);
-    const stopHurrying = onReconnect(courier.hurry);
+    const worker = startOutboxWorker(outboxStore, { deliverMessage, cancelDelivery });
+    const unsubscribe = onReconnect(worker.retryNow);
     return () => {
-      stopHurrying();
-      courier.stop();
+      unsubscribe();
+      worker.stop();
     };
   }, []);
 

@@ -1,8 +1,5 @@
-import { serverTimestamp } from 'firebase/firestore';
-
-import { askerIn, chatIdAt, messagesPath, OWN_THREAD } from '@/domain/chat/chat';
-import type { Deliver } from '@/domain/chat/courier';
-import { type Outgoing, pauseAfter } from '@/domain/chat/outbox';
+import { OWN_THREAD } from '@/domain/chat/chat';
+import { getRetryDelay, type MessageKey, type Outgoing } from '@/domain/chat/outbox';
 import { CONSENT_VERSION } from '@/domain/consent/consent';
 import { reasonOf } from '@/domain/refusals';
 import { consentStore } from '@/stores/consent';
@@ -10,34 +7,14 @@ import { consentStore } from '@/stores/consent';
 import { backend } from '../backend';
 import { call } from '../call';
 import { sendLoggedConsents } from '../consent';
-import { documentAt, writeNow } from '../documents';
 import { ensureSession } from '../session';
+import {
+  createMessage,
+  createMessageIfAbsent,
+  createTombstoneIfAbsent,
+  type WriteContext,
+} from './messageWrites';
 import { announceDelivery } from './openChats';
-
-function assertStillQueued(isStillQueued: () => boolean): void {
-  if (!isStillQueued()) throw new Error('The message is no longer waiting to be sent');
-}
-
-/** Without `readFirst`, the rules refuse the write if the message exists. */
-function createMessage(
-  { clientId, address, text }: Outgoing,
-  uid: string,
-  isStillQueued: () => boolean,
-  { readFirst }: { readFirst: boolean },
-): Promise<void> {
-  const chatId = chatIdAt(address, uid);
-  const messageRef = documentAt(`${messagesPath(chatId)}/${clientId}`);
-  return writeNow(async (transaction) => {
-    if (readFirst && (await transaction.get(messageRef)).exists()) return;
-    assertStillQueued(isStillQueued);
-    transaction.set(messageRef, {
-      senderId: uid,
-      fromSupport: askerIn(chatId, uid) !== null,
-      text,
-      sentAt: serverTimestamp(),
-    });
-  });
-}
 
 /** Resolves to false if the rules refuse `write`. */
 async function isAllowed(write: Promise<void>): Promise<boolean> {
@@ -62,31 +39,47 @@ async function openThread(): Promise<void> {
   }
 }
 
-async function sendAs(uid: string, message: Outgoing, isStillQueued: () => boolean): Promise<void> {
-  const toSupport = message.address === OWN_THREAD;
-  if (toSupport) await sendLoggedConsents();
-  const create = (options: { readFirst: boolean }): Promise<void> =>
-    createMessage(message, uid, isStillQueued, options);
+type Write = (context: WriteContext) => Promise<void>;
 
-  // Skipping the read saves a round trip. A retry reads, or an outage would leave a commit in flight for each.
-  const isJustQueued = Date.now() - message.queuedAt < pauseAfter(1);
-  if (isJustQueued && (await isAllowed(create({ readFirst: false })))) return;
-  if (await isAllowed(create({ readFirst: true }))) return;
+async function writeToChat(address: string, context: WriteContext, write: Write): Promise<void> {
+  const isOwnThread = address === OWN_THREAD;
+  if (isOwnThread) await sendLoggedConsents();
+  if (await isAllowed(write(context))) return;
 
   // The rules also refuse if the thread is not open yet, or if an earlier attempt was stored after the read.
-  assertStillQueued(isStillQueued);
-  if (toSupport) await openThread();
-  await create({ readFirst: true });
+  context.assertStillQueued();
+  if (isOwnThread) await openThread();
+  await write(context);
 }
 
-export const deliver: Deliver = async (message, isStillQueued) => {
+async function writeAsCurrentUser(
+  address: string,
+  isStillQueued: () => boolean,
+  write: Write,
+): Promise<void> {
   const uid = await ensureSession().catch((error: unknown) => {
     // Rethrown as an outage, so that the message stays queued for the next launch.
     throw reasonOf(error) === 'sessionNotRestored' ? new Error('The Auth session is not restored') : error;
   });
-  await sendAs(uid, message, isStillQueued).catch((error: unknown) => {
+  const assertStillQueued = (): void => {
+    if (!isStillQueued()) throw new Error('The message is no longer waiting to be sent');
+  };
+  await writeToChat(address, { uid, assertStillQueued }, write).catch((error: unknown) => {
     // A refusal to the guest does not bind the account that they have just signed in to.
-    throw backend().auth.currentUser?.uid === uid ? error : new Error('The session changed on the way');
+    throw backend().auth.currentUser?.uid === uid ? error : new Error('The uid changed during the write');
+  });
+}
+
+export async function deliverMessage(message: Outgoing, isStillQueued: () => boolean): Promise<void> {
+  await writeAsCurrentUser(message.address, isStillQueued, async (context) => {
+    // A just-queued message skips the read to save a round trip. A retry reads, so an outage stalls no commit.
+    const isJustQueued = Date.now() - message.queuedAt < getRetryDelay(1);
+    if (isJustQueued && (await isAllowed(createMessage(message, context)))) return;
+    await createMessageIfAbsent(message, context);
   });
   announceDelivery(message);
-};
+}
+
+export function cancelDelivery(key: MessageKey, isStillQueued: () => boolean): Promise<void> {
+  return writeAsCurrentUser(key.address, isStillQueued, (context) => createTombstoneIfAbsent(key, context));
+}
