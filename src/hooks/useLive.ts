@@ -1,10 +1,11 @@
-import { hashKey, replaceEqualDeep } from '@tanstack/react-query';
+import { hashKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { SECOND } from '@/domain/time';
 import { nudgeFirestore } from '@/services/backend';
 import { queryClient } from '@/services/queryClient';
 import type { Live, Watch } from '@/types/live';
+import { shareUnchanged } from '@/utils/structuralSharing';
 
 import { useOnline, useOnReconnect } from './useNetwork';
 import { useSession } from './useSession';
@@ -49,7 +50,7 @@ export function useLive<Value>(
       (fresh) => {
         clearTimeout(silence);
         // Unchanged rows keep their identity, and a screen opened again starts from the cached copy.
-        const value = replaceEqualDeep(last, applySnapshot(last, fresh));
+        const value = shareUnchanged(last, applySnapshot(last, fresh));
         queryClient.setQueryData([subject], value);
         if (hasSnapshot && value === last) return;
         hasSnapshot = true;

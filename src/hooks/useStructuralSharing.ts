@@ -1,10 +1,11 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
 import { useState } from 'react';
+
+import { shareUnchanged } from '@/utils/structuralSharing';
 
 function createSharing<Value>(): (value: Value) => Value {
   let previous: Value | undefined;
   return (value) => {
-    previous = replaceEqualDeep(previous, value);
+    previous = shareUnchanged(previous, value);
     return previous;
   };
 }
