@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { markRead, watchReadAt } from '@/services/chat/messages';
-import { queryClient } from '@/services/queryClient';
+import { refreshQueries } from '@/services/queryClient';
 import { networkStore } from '@/stores/network';
 
 import { useLive } from '../useLive';
@@ -25,7 +25,7 @@ export function useReading(chatId: string | null, newestAt: number): number | nu
   useEffect(() => {
     if (!chatId || !uid || initialReadAt === null || newestAt <= initialReadAt) return;
     if (!focused || AppState.currentState === 'background') return;
-    const recount = (): Promise<void> => queryClient.invalidateQueries({ queryKey: unreadKey(uid, chatId) });
+    const recount = (): void => refreshQueries(unreadKey(uid, chatId));
     // A refusal means that the chat is gone, or that another device has read further.
     void markRead(chatId, uid, newestAt).then(recount, recount);
   }, [chances, chatId, focused, initialReadAt, newestAt, uid]);

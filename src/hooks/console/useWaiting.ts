@@ -2,14 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { Waiting } from '@/domain/console/waiting';
 import { countWaiting } from '@/services/console/waiting';
-import { queryClient } from '@/services/queryClient';
+import { queryClient, refreshQueries } from '@/services/queryClient';
 
 import { useIsAgent } from './useIsAgent';
 
 const queryKey = ['waiting'];
 
 export function recountWaiting(): void {
-  void queryClient.invalidateQueries({ queryKey });
+  refreshQueries(queryKey);
 }
 
 /** A live list that holds a whole queue knows its length before the next count does. */

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { meetsSearch, readSearch } from '@/domain/console/search';
 import type { FirstLineCounts, FirstLinePerson, FirstLineStage } from '@/domain/team/firstLine';
 import { call } from '@/services/call';
-import { queryClient } from '@/services/queryClient';
+import { refreshQueries } from '@/services/queryClient';
 import { countFirstLine, watchFirstLine } from '@/services/team/firstLine';
 import type { Paged } from '@/types/live';
 
@@ -62,6 +62,6 @@ export function usePersonRemoval({ id, name }: FirstLinePerson): Action {
       destructive: true,
     }),
     done: t('team.firstLine.removed'),
-    onDone: () => void queryClient.invalidateQueries({ queryKey: [COUNTS] }),
+    onDone: () => refreshQueries([COUNTS]),
   });
 }
