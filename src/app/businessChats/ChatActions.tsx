@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { type BusinessChat, MAX_MEMBERS } from '@/domain/businessChats/businessChat';
+import { type ChatDetails, MAX_MEMBERS } from '@/domain/businessChats/businessChat';
 import { useChatExits } from '@/hooks/businessChats/useMembership';
 import { useSession } from '@/hooks/useSession';
 import { colors } from '@/styles/theme';
@@ -13,7 +13,7 @@ import { colors } from '@/styles/theme';
 import { RenameSheet } from './RenameSheet';
 
 interface ChatActionsProps {
-  chat: BusinessChat;
+  chat: ChatDetails;
 }
 
 /** The owner's controls. Any other member sees Leave alone. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/TextField';
-import type { BusinessChat } from '@/domain/businessChats/businessChat';
+import type { ChatDetails } from '@/domain/businessChats/businessChat';
 import { useRenameForm } from '@/hooks/businessChats/useChatForms';
 
 import { DraftNotice } from '../registration/DraftNotice';
@@ -11,7 +11,7 @@ import { FormFailure } from '../shell/FormFailure';
 import { Sheet } from '../shell/Sheet';
 
 interface RenameSheetProps {
-  chat: BusinessChat;
+  chat: ChatDetails;
   onClose: () => void;
 }
 

@@ -13,6 +13,9 @@ export interface BusinessChat extends Chat {
   activeAt: number;
 }
 
+/** The fields that a new message does not change. */
+export type ChatDetails = Omit<BusinessChat, 'lastMessage' | 'activeAt'>;
+
 export interface Person {
   uid: string;
   name: string;

@@ -2,9 +2,13 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { isSupportThread, OWN_THREAD } from '@/domain/chat/chat';
 import type { Outgoing } from '@/domain/chat/outbox';
+import { onChatClosed } from '@/services/chat/openChats';
+import { refreshQueries } from '@/services/queryClient';
 import { glanceStore } from '@/stores/glance';
 import { dropMessages, outboxStore } from '@/stores/outbox';
 
+import { unreadKey } from '../chat/useReading';
+import { useSession } from '../useSession';
 import { useChatList } from './useChatList';
 
 /** Keeps the badge on the My Team tab, and clears refused messages whose chat can no longer be opened. */
@@ -14,6 +18,9 @@ export function useBusinessChatUpkeep(): void {
   useEffect(() => {
     if (teamUnread !== undefined) glanceStore.setState({ teamUnread });
   }, [teamUnread]);
+
+  const { uid } = useSession();
+  useEffect(() => onChatClosed((chatId) => refreshQueries(unreadKey(uid, chatId))), [uid]);
 
   const isStranded = ({ address, refusal }: Outgoing): boolean => {
     if (!refusal || !chats || hasMore || address === OWN_THREAD || isSupportThread(address)) return false;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/Toasts';
-import type { BusinessChat, Contact } from '@/domain/businessChats/businessChat';
+import type { ChatDetails, Contact } from '@/domain/businessChats/businessChat';
 import { chatTitleSchema, type NewChat, newChatFormSchema } from '@/domain/businessChats/contracts';
 import { renameChat } from '@/services/businessChats/chats';
 import { call } from '@/services/call';
@@ -33,7 +33,7 @@ export function useNewChatForm(
 }
 
 export function useRenameForm(
-  { id, title }: BusinessChat,
+  { id, title }: ChatDetails,
   onRenamed: () => void,
 ): DraftedForm<{ title: string }> {
   const { t } = useTranslation();

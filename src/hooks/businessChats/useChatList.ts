@@ -4,6 +4,7 @@ import type { BusinessChat } from '@/domain/businessChats/businessChat';
 import type { User } from '@/domain/user';
 import { watchChats } from '@/services/businessChats/chats';
 import { countUnread } from '@/services/businessChats/unread';
+import { isChatOpen } from '@/services/chat/openChats';
 import { queryClient } from '@/services/queryClient';
 import type { Paged } from '@/types/live';
 
@@ -22,7 +23,8 @@ function unreadQuery(
   const blockedHere = blockedIds.filter((blocked) => blocked in chat.names);
   return {
     queryKey: [...queryKey, chat.lastMessage?.id, blockedHere],
-    queryFn: () => countUnread(chat, id, blockedHere),
+    // A count takes up to three reads, so an open chat is counted when it closes and not at each message.
+    queryFn: () => (isChatOpen(chat.id) ? 0 : countUnread(chat, id, blockedHere)),
     staleTime: Infinity,
     // The last count stands while the next is made, so a badge does not blink.
     placeholderData: () =>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { type BusinessChat, membersOf, type Person } from '@/domain/businessChats/businessChat';
+import { type ChatDetails, membersOf, type Person } from '@/domain/businessChats/businessChat';
 import { deleteChat } from '@/services/businessChats/chats';
 import { call } from '@/services/call';
 
@@ -30,7 +30,7 @@ export function useRemoveMember(chatId: string, onDone: () => void): Action<Pers
 }
 
 /** After either, the chat's own screen hears that it has ended, says so and closes. */
-export function useChatExits(chat: BusinessChat): Record<'leave' | 'erase', Action> {
+export function useChatExits(chat: ChatDetails): Record<'leave' | 'erase', Action> {
   const { t } = useTranslation();
   const { uid } = useSession();
   const heir = chat.ownerId === uid ? membersOf(chat).find((member) => member.uid !== uid) : undefined;

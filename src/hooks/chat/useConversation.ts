@@ -29,7 +29,7 @@ export function useConversation(address: string, senderIds?: string[]): Conversa
 
   const { history, newestAtOpening } = useMessageHistory(chatId);
   const stored = history.data;
-  const { unsent, delivered } = useOwnMessages(address, stored);
+  const { unsent, delivered } = useOwnMessages(address, uid, stored);
   const readAtOpening = useReading(chatId, stored?.find((message) => !isOwn(message, reader))?.sentAt ?? 0);
   // Most members of a large chat only read, and need no one else's marker.
   const hasWritten = chatId && uid && stored?.some((message) => isOwn(message, reader));

@@ -1,6 +1,6 @@
 import { limit, orderBy, query, where } from 'firebase/firestore';
 
-import type { BusinessChat } from '@/domain/businessChats/businessChat';
+import type { BusinessChat, ChatDetails } from '@/domain/businessChats/businessChat';
 import { chatPath } from '@/domain/chat/chat';
 import type { Watch } from '@/types/live';
 
@@ -19,7 +19,12 @@ export function watchChats(uid: string, count: number): Watch<BusinessChat[]> {
   );
 }
 
-export const watchChat = (chatId: string): Watch<BusinessChat | null> => watchDocument(chatPath(chatId));
+const toChatDetails = ({ lastMessage, activeAt, ...details }: BusinessChat): ChatDetails => details;
+
+export function watchChatDetails(chatId: string): Watch<ChatDetails | null> {
+  const watch = watchDocument<BusinessChat>(chatPath(chatId));
+  return (onValue, onError) => watch((chat) => onValue(chat && toChatDetails(chat)), onError);
+}
 
 export function renameChat(chatId: string, title: string): Promise<void> {
   return writeNow(async (transaction) => void transaction.update(documentAt(chatPath(chatId)), { title }));

@@ -1,18 +1,31 @@
 import type { Outgoing } from '@/domain/chat/outbox';
 
-type Listener = (message: Outgoing) => void;
+interface OpenChat {
+  address: string;
+  /** Called with each message that the server has confirmed, just before it leaves the outbox. */
+  onDelivered: (message: Outgoing) => void;
+}
 
-/** Each open chat's listener, with the chat's address. */
-const listeners = new Map<Listener, string>();
+const openChats = new Set<OpenChat>();
+const closeListeners = new Set<(address: string) => void>();
 
-/** Tells an open chat of each message that the server has confirmed, just before it leaves the outbox. */
-export function onDelivered(address: string, listener: Listener): () => void {
-  listeners.set(listener, address);
-  return () => void listeners.delete(listener);
+/** Returns the function to call when the chat's screen closes. */
+export function registerOpenChat(chat: OpenChat): () => void {
+  openChats.add(chat);
+  return () => {
+    openChats.delete(chat);
+    for (const listener of closeListeners) listener(chat.address);
+  };
+}
+
+export function onChatClosed(listener: (address: string) => void): () => void {
+  closeListeners.add(listener);
+  return () => void closeListeners.delete(listener);
 }
 
 export function announceDelivery(message: Outgoing): void {
-  for (const [listener, address] of listeners) if (address === message.address) listener(message);
+  for (const { address, onDelivered } of openChats) if (address === message.address) onDelivered(message);
 }
 
-export const isChatOpen = (address: string): boolean => [...listeners.values()].includes(address);
+export const isChatOpen = (address: string): boolean =>
+  [...openChats].some((chat) => chat.address === address);
