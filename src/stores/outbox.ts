@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { OWN_THREAD } from '@/domain/chat/chat';
-import { afterRetry, type Outbox, type Outgoing } from '@/domain/chat/outbox';
+import { addUnconfirmedId, afterRetry, nextToSend, type Outbox, type Outgoing } from '@/domain/chat/outbox';
 
 import { dropDraft } from './drafts';
 import { keep } from './keep';
@@ -37,6 +37,9 @@ export function hasUnsentMessages(): boolean {
 
 /** Forgets what was written to support and not sent, the draft included. */
 export function dropSupportMessages(): void {
+  const { messages, unconfirmedIds } = outboxStore.getState();
+  const inFlight = nextToSend(messages).find(({ address }) => address === OWN_THREAD);
+  if (inFlight) outboxStore.setState({ unconfirmedIds: addUnconfirmedId(unconfirmedIds, inFlight) });
   dropMessages(({ address }) => address === OWN_THREAD);
   dropDraft(messageDraftId(OWN_THREAD));
 }

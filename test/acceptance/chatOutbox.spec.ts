@@ -2,6 +2,7 @@ import { supportThreadId } from '@/domain/chat/chat';
 import { MINUTE } from '@/domain/time';
 
 import { storeThread } from '../../dev/seed/supportChats';
+import { messagesOf } from '../../functions/src/chat/documents';
 import { chatKeeper } from '../../functions/src/chat/personalData';
 import { consentKeeper } from '../../functions/src/consent/personalData';
 import { textsStoredIn } from '../support/chat';
@@ -184,6 +185,22 @@ test('a new guest’s message is sent after their first one failed', async ({ op
 
   await expect(bubble(phone, 'Next')).toContainText('Sent');
   expect(await sentBy(phone)).toEqual(['Next']);
+});
+
+test('a message whose id another sender has taken is kept as failed', async ({ openPhone }) => {
+  const account = await makeAccount();
+  const chatId = await storeThread(account, []);
+  const phone = await openPhone({ account, offline: true });
+  await openSupportChat(phone);
+  await write(phone, 'Mine');
+  const [{ clientId }] = (await phone.stored('outbox')).messages;
+  await messagesOf(chatId)
+    .doc(clientId)
+    .set({ senderId: 'agent', fromSupport: true, text: 'Theirs', sentAt: new Date() });
+
+  await phone.setOffline(false);
+
+  await expect(bubble(phone, 'Mine')).toContainText('Not sent');
 });
 
 test('consent withdrawn on another device is asked for again, and the message is kept', async ({

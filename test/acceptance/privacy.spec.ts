@@ -87,6 +87,48 @@ test('a withdrawal shows in the history, and the person’s other device asks ag
   await expect.poll(() => textsStoredIn(`support-${account.uid}`)).toEqual(['Agreed anew']);
 });
 
+test('a withdrawal drops the draft and a message in flight, whose late commit is refused', async ({
+  openPhone,
+}) => {
+  const account = await makeAccount();
+  const phone = await openPhone({ account });
+  const { page, button, tab } = phone;
+  await openSupportChat(phone);
+  await write(phone, 'First');
+  await expect(bubble(phone, 'First')).toContainText('Sent');
+  await page.route(/documents:commit/, (route) => route.abort());
+  const [stalledCommit] = await Promise.all([
+    page.waitForRequest(/documents:commit/),
+    write(phone, 'Stalled'),
+  ]);
+  await composer(phone).fill('Draft');
+  await button('Back').click();
+
+  await openProfile(phone);
+  await button(/^Consent/).click();
+  await tab('History').click();
+  await button('Withdraw consent').click();
+  await answer(phone, 'Withdraw');
+  await expect(phone.text('You have withdrawn consent')).toBeVisible();
+  await page.unrouteAll();
+  await button('Back').click();
+  await tab('Home').click();
+  await openSupportChat(phone);
+  await expect(composer(phone)).toHaveValue('');
+  await write(phone, 'Next');
+  await expect(bubble(phone, 'Next')).toContainText('Sent');
+
+  expect((await page.request.fetch(stalledCommit)).status()).toBe(403);
+  expect(await textsStoredIn(`support-${account.uid}`)).toEqual(['Next']);
+});
+
+test('About names the data operator', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await openProfile(phone);
+  await phone.button(phone.t('accounts.about.title')).click();
+  await expect(phone.text(sampleSettings.team.operatorEmail)).toBeVisible();
+});
+
 test('a guest’s deletion fails whole while offline, and then removes their data', async ({ openPhone }) => {
   const phone = await openPhone();
   const { button, text } = phone;

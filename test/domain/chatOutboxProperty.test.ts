@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import type { MessageKey } from '@/domain/chat/outbox';
+import type { Outgoing } from '@/domain/chat/outbox';
 import { DAY, MINUTE, SECOND } from '@/domain/time';
 
 import { makeDevice, rejectAsOutage, sleep } from '../support/outboxDevice';
@@ -30,11 +30,11 @@ const stepsArbitrary = fc.array(
 /** A device, and a model of Firestore behind a network that applies `faults` to successive requests. */
 function makeSimulation(faults) {
   const network = { state: 'faulty', requestCount: 0 };
-  const stored: MessageKey[] = [];
+  const stored: Outgoing[] = [];
   const tombstoneIds = new Set<string>();
   const counts = { alreadyStored: 0, refusedByTombstone: 0 };
 
-  function commitMessage(message: MessageKey) {
+  function commitMessage(message: Outgoing) {
     if (stored.some(({ clientId }) => clientId === message.clientId)) counts.alreadyStored += 1;
     else if (tombstoneIds.has(message.clientId)) counts.refusedByTombstone += 1;
     else stored.push(message);
@@ -104,7 +104,7 @@ async function runScenario(steps, faults) {
 
   return {
     outbox: device.outbox(),
-    storedIds: stored.map(({ clientId }) => clientId),
+    storedTexts: stored.map(({ text }) => text),
     storedWithoutRetry,
     deletedIds,
     counts: {
@@ -122,11 +122,13 @@ afterEach(() => jest.useRealTimers());
 test('of 2,500 messages under lost and stalled requests, lost replies, restarts and clock jumps, none is lost, doubled or reordered', async () => {
   const totals: Record<string, number> = {};
   const property = fc.asyncProperty(stepsArbitrary, faultsArbitrary, async (steps, faults) => {
-    const { outbox, storedIds, storedWithoutRetry, deletedIds, counts } = await runScenario(steps, faults);
+    const { outbox, storedTexts, storedWithoutRetry, deletedIds, counts } = await runScenario(steps, faults);
 
     expect(outbox).toEqual([]);
-    expect(storedIds).toEqual(expect.arrayContaining(Object.keys(steps).filter((id) => !deletedIds.has(id))));
-    expect(storedIds).toEqual([...new Set(storedIds)]);
+    expect(storedTexts).toEqual(
+      expect.arrayContaining(Object.keys(steps).filter((id) => !deletedIds.has(id))),
+    );
+    expect(storedTexts).toEqual([...new Set(storedTexts)]);
     for (const chat of CHATS) {
       const order = storedWithoutRetry
         .filter(({ address }) => address === chat)

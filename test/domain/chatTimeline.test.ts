@@ -72,6 +72,16 @@ test('days, runs and the unread messages each start at one line', () => {
   ]);
 });
 
+test('a day starts exactly at midnight', () => {
+  const stored = [message('c', 'ann', DAY / 2), message('b', 'ann', DAY / 2 - 0.5), message('a', 'ann', 0)];
+  expect(linesOf({ stored }).map(({ startsDay }) => startsDay)).toEqual([true, false, true]);
+});
+
+test('a failed message from an earlier day gets its own day divider', () => {
+  const lines = linesOf({ stored: [message('b', 'me', DAY)], unsent: [outgoing('a', 'failed')] });
+  expect(lines.map(({ startsDay }) => startsDay)).toEqual([true, true]);
+});
+
 test.each([
   ['Смотрите https://company.example/a?b=1.', ['https://company.example/a?b=1']],
   ['(сайт пример.рф), почта help@example.com', ['https://пример.рф', 'mailto:help@example.com']],

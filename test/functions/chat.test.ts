@@ -9,14 +9,18 @@ import { CONSENT_VERSION } from '@/domain/consent/consent';
 import { storeLines, storeThread } from '../../dev/seed/supportChats';
 import { chatAt, markersOf, messagesOf, savedReplies } from '../../functions/src/chat/documents';
 import { chatKeeper } from '../../functions/src/chat/personalData';
-import { everythingInChats, storedChat, textsStoredIn } from '../support/chat';
+import { everythingInChats, storedChat, storeTombstone, textsStoredIn } from '../support/chat';
 import { makeAccount, requestInput } from '../support/samples';
 import { allIn, emptyDatabase, makeGuest, makeServer, verdictOf } from './support/server';
 
 const { call, functions } = makeServer();
 const keeper = chatKeeper as Required<typeof chatKeeper>;
 const makeAgent = () => makeAccount({ role: 'support', fullName: 'Ольга Белова' });
-const fire = (name: string, chatId: string) => (functions[name] as { run }).run({ params: { chatId } });
+const fire = async (name: string, chatId: string) =>
+  (functions[name] as { run }).run({
+    params: { chatId },
+    data: { get: (field: string) => ({ sentAt: Timestamp.now() })[field] },
+  });
 const resolve = async (agent, chatId: string) =>
   call('resolveThread', agent, { chatId, lastMessageId: (await storedChat(chatId)).lastMessage.id });
 
@@ -75,8 +79,8 @@ test('a tombstone leaves a thread’s summary unchanged', async () => {
   const guest = makeGuest();
   const chatId = await storeThread(guest, [[guest.uid, 'Hello', 5]]);
   const expected = await storedChat(chatId);
-  await messagesOf(chatId).doc('tombstone').set({ senderId: guest.uid, fromSupport: false });
-  await fire('followMessages', chatId);
+  const tombstone = await storeTombstone(chatId, (await makeAgent()).uid);
+  await (functions.followMessages as { run }).run({ params: { chatId }, data: await tombstone.get() });
   expect(await storedChat(chatId)).toEqual(expected);
 });
 
@@ -216,7 +220,6 @@ test('a deleted agent’s answers stay, with nothing that points to the agent', 
   ]);
   await resolve(agent, chatId);
   await call('saveReply', agent, { id: 'one', title: 'Hi', text: 'Hi' });
-  await messagesOf(chatId).doc('tombstone').set({ senderId: agent.uid, fromSupport: true });
   await keeper.deleteAccount(agent.uid);
   expect(await textsStoredIn(chatId)).toEqual(['Hello', 'Answer']);
   expect(await everythingInChats()).not.toMatch(new RegExp(`${agent.uid}|Ольга`));

@@ -8,7 +8,7 @@ import { sampleSettings } from '../../dev/settings';
 import { chatKeeper } from '../../functions/src/chat/personalData';
 import { auth, db } from '../../functions/src/common/firebase';
 import { erasePhone } from '../../functions/src/privacy/erasePhone';
-import { textsStoredIn } from '../support/chat';
+import { storeTombstone, textsStoredIn } from '../support/chat';
 import { storeRequest } from '../support/console';
 import { documentsWith } from '../support/database';
 import { envelope, freshPhone, makeAccount, requestInput } from '../support/samples';
@@ -65,10 +65,12 @@ async function leaveTraces(person, agent, phone = freshPhone()) {
     person,
     envelope({ ...office, deviceId, type: 'office', pin: { lat: 55.8, lng: 49.1 } }),
   );
-  await storeThread(person, [
+  const threadId = await storeThread(person, [
     [person.uid, 'Мой вопрос', 9],
     [agent.uid, 'Наш ответ', 8],
   ]);
+  await storeTombstone(threadId, person.uid);
+  await storeTombstone(threadId, agent.uid);
 
   const marks = [...Object.values({ ...applicant, ...office, ...answer }), 'Мой вопрос', 'Наш ответ'];
   const stored = (await everything()).join();
@@ -95,6 +97,7 @@ async function buildTeam(partner, agent) {
     ],
   );
   await storeChat('theirs', 'Планёрка', [sponsor, partner], [[partner.uid, 'Мои слова', 1]]);
+  await storeTombstone('theirs', partner.uid);
 }
 
 describe('deletion', () => {

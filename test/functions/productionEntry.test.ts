@@ -2,7 +2,10 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import { SMTPServer } from 'smtp-server';
+
 import { sampleSettings } from '../../dev/settings';
+import { makeAgent, storeRequest } from '../support/console';
 import { codeIn } from '../support/inbox';
 import { envelope, freshPhone } from '../support/samples';
 import { verdictOf } from './support/server';
@@ -35,4 +38,31 @@ test('the code that the operator’s gateway gets signs the person in', async ()
   const phone = freshPhone();
   await run('sendSignInCode', { phone }).finally(() => gateway.close());
   expect((await run('verifySignInCode', { phone, code: codeIn({ text }) })).user).toMatchObject({ phone });
+});
+
+test('the operator’s SMTP server gets the answer to a request', async () => {
+  const recipients: string[] = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ['STARTTLS', 'AUTH'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onData: (stream, session, done) => {
+      recipients.push(...session.envelope.rcptTo.map(({ address }) => address));
+      stream.resume().on('end', done);
+    },
+  });
+  await once(smtp.server.listen(0, '127.0.0.1'), 'listening');
+  process.env.SMTP_URL = `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`;
+  const { id } = await storeRequest({ email: 'maria@example.com' });
+  const { uid } = await makeAgent();
+
+  await functions.decideRequest
+    .run({
+      data: { id, verdict: 'processed' },
+      auth: { uid, token: { role: 'support' } },
+      rawRequest: { headers: {} },
+    })
+    .finally(() => smtp.close());
+
+  expect(recipients).toEqual(['maria@example.com']);
 });

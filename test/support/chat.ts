@@ -1,3 +1,5 @@
+import { askerIn } from '@/domain/chat/chat';
+
 import { chatAt, messagesOf } from '../../functions/src/chat/documents';
 import type { AnyChat } from '../../functions/src/chat/reviseChat';
 import { db, entityOf } from '../../functions/src/common/firebase';
@@ -7,6 +9,9 @@ import { makeTie } from './team';
 export async function textsStoredIn(chatId: string) {
   return (await messagesOf(chatId).orderBy('sentAt').get()).docs.map((message) => message.get('text'));
 }
+
+export const storeTombstone = (chatId: string, senderId: string) =>
+  messagesOf(chatId).add({ senderId, fromSupport: askerIn(chatId, senderId) !== null });
 
 /** A leader, then the partners who have joined her first line. */
 export async function makeTeam(...names: string[]) {

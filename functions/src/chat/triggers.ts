@@ -7,9 +7,10 @@ import { chatsNaming, naming } from './names';
 import { refreshChat } from './refreshChat';
 
 export const followMessages = (): object =>
-  onDocumentCreated({ document: 'chats/{chatId}/messages/{id}', retry: true }, ({ params, data }) =>
-    refreshChat(params.chatId, data?.get('senderId')),
-  );
+  onDocumentCreated({ document: 'chats/{chatId}/messages/{id}', retry: true }, async ({ params, data }) => {
+    // A tombstone has no `sentAt`.
+    if (data?.get('sentAt')) await refreshChat(params.chatId, data.get('senderId'));
+  });
 
 export const followReadMarkers = (): object =>
   onDocumentWritten({ document: 'chats/{chatId}/threadMarkers/{uid}', retry: true }, ({ params }) =>

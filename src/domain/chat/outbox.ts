@@ -22,7 +22,7 @@ export type MessageKey = Pick<Outgoing, 'clientId' | 'address'>;
 export interface Outbox {
   /** Messages that the server is not known to hold, oldest first. */
   messages: Outgoing[];
-  /** By address, a failed message whose commit may still be in flight. It outlasts the message's deletion. */
+  /** By address, a failed or dropped message whose commit may still be in flight. */
   unconfirmedIds: Record<string, string | undefined>;
 }
 
@@ -54,6 +54,14 @@ export function afterRefusal(outbox: Outgoing[], clientId: string, refusal: Refu
   return outbox.map((message) =>
     message.clientId === clientId ? { ...message, state: 'failed', refusal } : message,
   );
+}
+
+/** An earlier id is kept: while it is unconfirmed, no commit of a later message is sent. */
+export function addUnconfirmedId(
+  unconfirmedIds: Outbox['unconfirmedIds'],
+  { clientId, address }: MessageKey,
+): Outbox['unconfirmedIds'] {
+  return { ...unconfirmedIds, [address]: unconfirmedIds[address] ?? clientId };
 }
 
 /** A failed message goes to the end of the queue under its old id, in case an earlier try did land. */

@@ -1,5 +1,6 @@
 import { reasonOf } from '../refusals';
 import {
+  addUnconfirmedId,
   afterOutage,
   afterRefusal,
   getRetryDelay,
@@ -65,17 +66,17 @@ export function startOutboxWorker(store: OutboxStore, transport: MessageTranspor
     store.setState({ messages: store.getState().messages.filter((other) => other.clientId !== clientId) });
   }
 
-  function recordFailure({ clientId, address }: Outgoing, error: unknown): void {
-    const outbox = store.getState();
+  function recordFailure(key: MessageKey, error: unknown): void {
+    const { messages: before, unconfirmedIds } = store.getState();
     const refusal = reasonOf(error);
     const messages = refusal
-      ? afterRefusal(outbox.messages, clientId, refusal)
-      : afterOutage(outbox.messages, address, Date.now());
-    const unconfirmedIds = { ...outbox.unconfirmedIds };
-    const hasFailed = messages.some((message) => message.clientId === clientId && message.state === 'failed');
-    // While an earlier message is unconfirmed, no commit of this one has been sent.
-    if (hasFailed) unconfirmedIds[address] ??= clientId;
-    store.setState({ messages, unconfirmedIds });
+      ? afterRefusal(before, key.clientId, refusal)
+      : afterOutage(before, key.address, Date.now());
+    const hasFailed = messages.some(({ clientId, state }) => clientId === key.clientId && state === 'failed');
+    store.setState({
+      messages,
+      unconfirmedIds: hasFailed ? addUnconfirmedId(unconfirmedIds, key) : unconfirmedIds,
+    });
   }
 
   async function attemptDelivery(message: Outgoing): Promise<void> {

@@ -1,4 +1,5 @@
-import { isSameDay } from 'date-fns/isSameDay';
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import type { RefusalReason } from '../refusals';
 import type { Message } from './chat';
@@ -40,41 +41,54 @@ export function isOwn({ senderId, fromSupport }: Message, { uid, forSupport }: R
   return forSupport ? fromSupport : senderId === uid;
 }
 
-/** Oldest first: what the server holds, then what is on its way. A message in both shows once, as stored. */
-export function timeline({ reader, stored, delivered, unsent, seenUntil, unread }: Sources): Line[] {
-  const entries = new Map<string, Message & Pick<Line, 'mark' | 'refusal'>>();
+function toLine(message: Message, mark: Mark | null, refusal: RefusalReason | null): Line {
+  const { id, senderId, fromSupport, text, sentAt } = message;
+  return {
+    id,
+    senderId,
+    fromSupport,
+    text,
+    sentAt,
+    mark,
+    refusal,
+    startsDay: false,
+    startsRun: false,
+    startsUnread: false,
+  };
+}
+
+/** What the server holds, then what is on its way. A message in both shows once, as stored. */
+function mergeSources({ reader, stored, delivered, unsent, seenUntil }: Sources): Line[] {
+  const linesById = new Map<string, Line>();
   for (const message of [...stored].reverse()) {
     const ownMark = message.sentAt <= seenUntil ? 'read' : 'sent';
-    entries.set(message.id, { ...message, mark: isOwn(message, reader) ? ownMark : null, refusal: null });
+    linesById.set(message.id, toLine(message, isOwn(message, reader) ? ownMark : null, null));
   }
-  const add = ({ clientId: id, text, queuedAt, refusal }: Outgoing, mark: Mark): void => {
-    if (entries.has(id)) return;
-    entries.set(id, {
-      id,
-      text,
-      senderId: reader.uid,
-      fromSupport: reader.forSupport,
-      sentAt: queuedAt,
-      mark,
-      refusal,
-    });
+  const addOutgoing = ({ clientId: id, text, queuedAt, refusal }: Outgoing, mark: Mark): void => {
+    const message = { id, text, senderId: reader.uid, fromSupport: reader.forSupport, sentAt: queuedAt };
+    if (linesById.get(id)?.senderId !== reader.uid) linesById.set(id, toLine(message, mark, refusal));
   };
-  for (const message of delivered) add(message, 'sent');
-  for (const message of unsent) add(message, message.state === 'failed' ? 'failed' : 'sending');
+  for (const message of delivered) addOutgoing(message, 'sent');
+  for (const message of unsent) addOutgoing(message, message.state === 'failed' ? 'failed' : 'sending');
+  return [...linesById.values()];
+}
 
-  const ordered = [...entries.values()];
-  const unanswered = ordered.slice(ordered.findLastIndex(({ mark }) => mark) + 1);
+/** Oldest first. It runs over every loaded message at each change, so it creates a Date only once for each day. */
+export function timeline(sources: Sources): Line[] {
+  const { unread } = sources;
+  const lines = mergeSources(sources);
+  const unanswered = lines.slice(lines.findLastIndex(({ mark }) => mark) + 1);
   const firstUnread =
     unread && unanswered.find(({ sentAt }) => sentAt > unread.after && sentAt <= unread.until);
-  return ordered.map((entry, index) => {
-    const before = ordered[index - 1];
-    const startsDay = !before || !isSameDay(before.sentAt, entry.sentAt);
-    const startsUnread = index > 0 && entry === firstUnread;
-    return {
-      ...entry,
-      startsDay,
-      startsUnread,
-      startsRun: startsDay || startsUnread || before.senderId !== entry.senderId,
-    };
+
+  let day: { start: number; end: number } | undefined;
+  lines.forEach((line, index) => {
+    if (!day || line.sentAt < day.start || line.sentAt >= day.end) {
+      day = { start: startOfDay(line.sentAt).getTime(), end: startOfDay(addDays(line.sentAt, 1)).getTime() };
+      line.startsDay = true;
+    }
+    line.startsUnread = index > 0 && line === firstUnread;
+    line.startsRun = line.startsDay || line.startsUnread || lines[index - 1]?.senderId !== line.senderId;
   });
+  return lines;
 }

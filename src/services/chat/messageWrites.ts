@@ -31,16 +31,16 @@ export function createMessage(message: Outgoing, { uid, assertStillQueued }: Wri
   });
 }
 
-/** Deletes the message's tombstone first, if it has one. */
+/** Deletes the message's tombstone first, if it has one. The rules refuse it if another sender has taken the id. */
 export async function createMessageIfAbsent(message: Outgoing, context: WriteContext): Promise<void> {
   const hadTombstone = await writeNow(async (transaction) => {
     const snapshot = await transaction.get(getMessageRef(message, context.uid));
-    if (snapshot.get('sentAt')) return false;
+    const isOwn = snapshot.get('senderId') === context.uid;
+    if (isOwn && snapshot.get('sentAt')) return false;
     context.assertStillQueued();
-    const isTombstone: boolean = snapshot.exists();
-    if (isTombstone) transaction.delete(snapshot.ref);
+    if (isOwn) transaction.delete(snapshot.ref);
     else transaction.set(snapshot.ref, getMessageFields(message, context.uid));
-    return isTombstone;
+    return isOwn;
   });
   if (hadTombstone) await createMessageIfAbsent(message, context);
 }
