@@ -1,5 +1,5 @@
 import { startOfToday } from 'date-fns/startOfToday';
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -45,7 +45,7 @@ export function ChatHistory(props: ChatHistoryProps): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const { open } = useHandOff();
-  const { history, lines } = useConversation(address, senderIds);
+  const { history, lines, newestRenderedId } = useConversation(address, senderIds);
   const [selectedId, select] = useState<string | null>(null);
   const selected = lines.find(({ id }) => id === selectedId);
   const close = (): void => select(null);
@@ -62,17 +62,27 @@ export function ChatHistory(props: ChatHistoryProps): ReactElement {
     ),
     [getAuthor, hiddenIds, open],
   );
+  const bar = useMemo(() => renderBar?.(newestRenderedId), [newestRenderedId, renderBar]);
+  const isFullyLoaded = history.data !== undefined && !history.hasMore;
+  const header = useMemo(
+    () => (
+      <HistoryStart status={history.status} isFullyLoaded={isFullyLoaded}>
+        {intro}
+      </HistoryStart>
+    ),
+    [history.status, intro, isFullyLoaded],
+  );
 
   return (
     <>
-      {renderBar?.(history.data?.[0]?.id)}
+      {bar}
       {lines.length > 0 ? (
         <MessageList
           lines={lines}
           renderLine={renderLine}
           // "Today" becomes "Yesterday" at midnight.
           extraData={startOfToday().getTime()}
-          header={<HistoryStart history={history}>{intro}</HistoryStart>}
+          header={header}
           onOldestReached={history.loadMore}
         />
       ) : (

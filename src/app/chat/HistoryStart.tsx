@@ -8,17 +8,18 @@ import { colors, size } from '@/styles/theme';
 import type { Paged } from '@/types/live';
 
 interface HistoryStartProps {
-  history: Paged<unknown>;
+  status: Paged<unknown>['status'];
+  isFullyLoaded: boolean;
   /** Stands above the very first message. */
   children: ReactNode;
 }
 
 /** What is above the oldest message on the screen. */
-export function HistoryStart({ history: { data, status, hasMore }, children }: HistoryStartProps): ReactNode {
+export function HistoryStart({ status, isFullyLoaded, children }: HistoryStartProps): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
   if (status === 'error') return null;
-  if (data && !hasMore) return children;
+  if (isFullyLoaded) return children;
   if (status === 'offline' || !online)
     return <Aside icon="cloud-offline-outline" text={t('chat.historyOffline')} />;
   return (

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { askerIn, chatIdAt, type Message } from '@/domain/chat/chat';
 import { isOwn, type Line, timeline } from '@/domain/chat/timeline';
@@ -16,6 +16,7 @@ interface Conversation {
   /** What the server holds, newest first. */
   history: Paged<Message>;
   lines: Line[];
+  newestRenderedId: string | undefined;
 }
 
 /** One chat as its reader sees it, limited to `senderIds` if given. Looking at it marks it read. */
@@ -30,9 +31,11 @@ export function useConversation(address: string, senderIds?: string[]): Conversa
   const { history, newestAtOpening } = useMessageHistory(chatId);
   const stored = history.data;
   const { unsent, delivered } = useOwnMessages(address, uid, stored);
-  const readAtOpening = useReading(chatId, stored?.find((message) => !isOwn(message, reader))?.sentAt ?? 0);
+  // What follows from a message being seen waits until the message has rendered.
+  const rendered = useDeferredValue(stored);
+  const readAtOpening = useReading(chatId, rendered?.find((message) => !isOwn(message, reader))?.sentAt ?? 0);
   // Most members of a large chat only read, and need no one else's marker.
-  const hasWritten = chatId && uid && stored?.some((message) => isOwn(message, reader));
+  const hasWritten = chatId && uid && rendered?.some((message) => isOwn(message, reader));
   const seenUntil = useLive(['seenUntil', chatId], hasWritten ? watchSeenUntil(chatId, uid) : null).data ?? 0;
 
   const shareUnchanged = useStructuralSharing<Line[]>();
@@ -51,5 +54,5 @@ export function useConversation(address: string, senderIds?: string[]): Conversa
     stored,
     unsent,
   ]);
-  return { history, lines };
+  return { history, lines, newestRenderedId: rendered?.[0]?.id };
 }
