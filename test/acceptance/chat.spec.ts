@@ -137,6 +137,11 @@ test('support reads, answers with a saved reply and resolves; a new message reop
   const thread = db().doc(`chats/${supportThreadId((await guest.stored('session')).uid)}`);
   const status = async () => (await thread.get()).get('status');
   await expect.poll(status).toBe('waiting');
+  // On the emulator, the agent's listener could miss the creation of the guest's read marker.
+  const { uid } = await guest.stored('session');
+  await markersOf(thread.id)
+    .doc(uid)
+    .set({ uid, readAt: new Date(0) });
 
   const row = await findThread(agent, question);
   await expect(row).toContainText(/Guest \w{4}.*1(just now|\d min)/);
